@@ -1,0 +1,22 @@
+import { index, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { userRef } from './accounts';
+import { instant } from './columns';
+
+/** Secrets made at first start and shared by every server on this database. */
+export const secrets = pgTable('secrets', {
+  name: text().primaryKey(),
+  value: text().notNull(),
+});
+
+/** The answer to each command that named itself, so that a repeat acts once and gets the same answer. */
+export const commands = pgTable(
+  'commands',
+  {
+    userId: userRef().notNull(),
+    id: text().notNull(),
+    name: text().notNull(),
+    answer: json().$type<{ value: unknown }>().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] }), index().on(table.createdAt)],
+);

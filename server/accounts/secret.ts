@@ -1,0 +1,16 @@
+import { randomBytes } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { secrets } from '@/drizzle/schema';
+import { only } from '../db/rows';
+import type { Database } from '../db/store';
+
+const NAME = 'signIn';
+
+/** Made at first start and kept in the database, so there is no default and all servers agree. */
+export async function loadSecret(db: Database): Promise<Uint8Array> {
+  await db
+    .insert(secrets)
+    .values({ name: NAME, value: randomBytes(32).toString('hex') })
+    .onConflictDoNothing();
+  return Buffer.from(only(await db.select().from(secrets).where(eq(secrets.name, NAME))).value, 'hex');
+}

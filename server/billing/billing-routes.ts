@@ -1,0 +1,6 @@
+import { Router } from 'express';
+import type { Runtime } from '../runtime';
+
+export function billingRoutes(_runtime: Runtime): Router {
+  return Router();
+}

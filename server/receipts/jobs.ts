@@ -1,0 +1,3 @@
+import type { Job } from '../runtime';
+
+export const receiptJobs: Record<string, Job> = {};

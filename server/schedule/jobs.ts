@@ -1,0 +1,3 @@
+import type { Job } from '../runtime';
+
+export const scheduleJobs: Record<string, Job> = {};

@@ -1,0 +1,46 @@
+import { initTRPC } from '@trpc/server';
+import { asOwner, type Owner } from './accounts/ownership';
+import { writeBusiness, type BusinessWrite } from './business-write';
+import { asRefusal } from './errors';
+import type { Caller } from './runtime';
+
+/** Lazy and remembered, so the calls of one batch share one sign-in check and one business lookup. */
+export interface Context {
+  caller: () => Promise<Caller>;
+  owner: () => Promise<Owner>;
+}
+
+export function createContext(identify: () => Promise<Caller>): Context {
+  let caller: Promise<Caller> | undefined;
+  let owner: Promise<Owner> | undefined;
+  const context: Context = {
+    caller: () => (caller ??= identify()),
+    owner: () => (owner ??= context.caller().then(asOwner)),
+  };
+  return context;
+}
+
+const trpc = initTRPC.context<Context>().create({
+  // No stack trace in any answer.
+  isDev: false,
+  errorFormatter({ shape, error }) {
+    const { message, details } = asRefusal(error);
+    return { ...shape, message, data: { ...shape.data, ...details } };
+  },
+});
+
+export const { router, mergeRouters, createCallerFactory } = trpc;
+
+/** For any signed-in user. The handler must check every id against `ctx.user`. */
+export const userProcedure = trpc.procedure.use(async ({ ctx, next }) => next({ ctx: await ctx.caller() }));
+
+/** For the caller's own business. The handler must check every id against `ctx.business`. */
+export const ownerProcedure = trpc.procedure.use(async ({ ctx, path, next }) => {
+  const owner = await ctx.owner();
+  const write = <Result>(
+    id: string | undefined,
+    work: (write: BusinessWrite) => Promise<Result>,
+  ): Promise<Result> =>
+    writeBusiness(owner, { businessId: owner.business.id, command: { name: path, id } }, work);
+  return next({ ctx: { ...owner, write } });
+});

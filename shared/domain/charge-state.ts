@@ -1,0 +1,90 @@
+import { daysBetween, type Day } from './calendar';
+
+export const CHARGE_STATUSES = ['open', 'underReview', 'paid', 'rejected'] as const;
+export type ChargeStatus = (typeof CHARGE_STATUSES)[number];
+
+export const CHARGE_LINE_KINDS = ['fee', 'session', 'adjustment'] as const;
+export type ChargeLineKind = (typeof CHARGE_LINE_KINDS)[number];
+
+export const RECEIPT_DECISIONS = ['approved', 'rejected', 'unused'] as const;
+export type ReceiptDecision = (typeof RECEIPT_DECISIONS)[number];
+
+export interface ChargeState {
+  status: ChargeStatus;
+  amountCents: number;
+  paidCents: number;
+  voidedAt: Date | string | null;
+}
+
+const UNPAID: readonly ChargeStatus[] = ['open', 'underReview', 'rejected'];
+
+const ALLOWED_FROM = {
+  upload: UNPAID,
+  markPaid: UNPAID,
+  edit: UNPAID,
+  void: UNPAID,
+  reject: ['underReview'],
+  remind: ['open', 'rejected'],
+  revert: CHARGE_STATUSES,
+} satisfies Record<string, readonly ChargeStatus[]>;
+
+export type ChargeAction = keyof typeof ALLOWED_FROM;
+
+export type ChargeRefusal = 'voided' | 'hasPayments' | 'noPayments' | ChargeStatus;
+
+/** Why an action is not possible now, or null. Enables the buttons and guards the server. */
+export function chargeRefusal(charge: ChargeState, action: ChargeAction): ChargeRefusal | null {
+  if (charge.voidedAt) return 'voided';
+  if (action === 'void' && charge.paidCents > 0) return 'hasPayments';
+  if (action === 'revert' && charge.paidCents === 0) return 'noPayments';
+  const allowed: readonly ChargeStatus[] = ALLOWED_FROM[action];
+  return allowed.includes(charge.status) ? null : charge.status;
+}
+
+export function chargeAllows(charge: ChargeState, action: ChargeAction): boolean {
+  return chargeRefusal(charge, action) === null;
+}
+
+export function balanceOf(charge: ChargeState): number {
+  return charge.voidedAt ? 0 : charge.amountCents - charge.paidCents;
+}
+
+export function statusAfterPayment(charge: ChargeState, paymentCents: number): ChargeStatus {
+  return paymentCents === balanceOf(charge) ? 'paid' : 'open';
+}
+
+/** A receipt that waits for review keeps waiting when an earlier payment is reverted. */
+export function statusAfterRevert(charge: ChargeState): ChargeStatus {
+  return charge.status === 'underReview' ? 'underReview' : 'open';
+}
+
+/** Zero unless the client still has to act and the due date has passed. */
+export function daysLate(charge: ChargeState & { dueDate: Day }, today: Day): number {
+  return chargeAllows(charge, 'remind') ? Math.max(0, daysBetween(charge.dueDate, today)) : 0;
+}
+
+export interface ChargeTotals {
+  owedCents: number;
+  underReviewCents: number;
+  paidCents: number;
+}
+
+/** The three totals always add up to the amount of the live charges. */
+export function totalsOf(charges: readonly ChargeState[]): ChargeTotals {
+  const totals = { owedCents: 0, underReviewCents: 0, paidCents: 0 };
+  for (const charge of charges) {
+    totals.paidCents += charge.paidCents;
+    totals[charge.status === 'underReview' ? 'underReviewCents' : 'owedCents'] += balanceOf(charge);
+  }
+  return totals;
+}
+
+/** Spreads one received amount over balances given oldest first. What exceeds them all is left out. */
+export function spreadPayment(receivedCents: number, balances: readonly number[]): number[] {
+  let left = receivedCents;
+  return balances.map((balance) => {
+    const share = Math.min(left, balance);
+    left -= share;
+    return share;
+  });
+}

@@ -1,0 +1,14 @@
+export const MESSAGE_KINDS = [
+  'reminder',
+  'chargeIssued',
+  'chargeChanged',
+  'chargeVoided',
+  'paymentApproved',
+  'receiptRejected',
+  'receiptSent',
+  'sessionRescheduled',
+  'sessionCancelled',
+  'clientUnlinked',
+] as const;
+
+export type MessageKind = (typeof MESSAGE_KINDS)[number];

@@ -1,0 +1,70 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { t } from '../i18n';
+import type { Parsed } from './parsed';
+import { stripInvisible } from './text';
+
+export interface Phone {
+  e164: string;
+  mobile: boolean;
+  /** The number was saved before Brazil's ninth digit, so the user should see the result. */
+  ninthDigitAdded: boolean;
+}
+
+const MAX_TYPED_LENGTH = 40;
+// A trunk zero, with or without the two digits of a long-distance carrier.
+const TRUNK_PREFIX = /^0(?:\d\d)?(?=[1-9]{2}\d{8,9}$)/;
+
+/** A valid mobile number of any country, in E.164. */
+function asMobile(international: string): string | undefined {
+  const number = parsePhoneNumberFromString(international);
+  return number?.isValid() ? number.number : undefined;
+}
+
+function readBrazilian(digits: string): Parsed<Phone> {
+  // Eleven digits after the zero are an area code and a mobile, never a carrier and nine more.
+  const national = digits.length <= 12 ? digits.replace(/^0/, '') : digits.replace(TRUNK_PREFIX, '');
+  if (/^\d{8,9}$/.test(national)) return { error: t('input.phone.areaCode') };
+
+  const [area, subscriber] = [national.slice(0, 2), national.slice(2)];
+  const ninthDigitAdded = /^[6-9]\d{7}$/.test(subscriber);
+  const landline = /^[2-5]\d{7}$/.test(subscriber);
+  if (landline && asMobile(`+55${area}999999999`)) {
+    return { value: { e164: `+55${national}`, mobile: false, ninthDigitAdded } };
+  }
+  const mobile = ninthDigitAdded ? `9${subscriber}` : subscriber;
+  const e164 = /^9\d{8}$/.test(mobile) && asMobile(`+55${area}${mobile}`);
+  return e164 ? { value: { e164, mobile: true, ninthDigitAdded } } : { error: t('input.phone.invalid') };
+}
+
+/** Reads a number as typed, dialled or pasted. Brazilian landlines and any country's mobiles pass. */
+export function parsePhone(typed: string): Parsed<Phone> {
+  const text = stripInvisible(typed).trim();
+  if (!text) return { error: t('input.phone.empty') };
+  if (text.length > MAX_TYPED_LENGTH || /[a-wyz]/i.test(text)) return { error: t('input.phone.invalid') };
+
+  const dialled = text.replace(/[^\d+]/g, '').replace(/^00/, '+');
+  const digits = dialled.replace(/\+/g, '');
+  // 55 is also an area code, so only the length tells a country code typed without its plus.
+  const international = dialled.startsWith('+') || /^55\d{10,11}$/.test(digits);
+  if (!international) return readBrazilian(digits);
+  if (digits.startsWith('55')) return readBrazilian(digits.slice(2));
+
+  const e164 = asMobile(`+${digits}`);
+  if (e164) return { value: { e164, mobile: true, ninthDigitAdded: false } };
+  // 00, a long-distance carrier, then the country code.
+  if (/^\D*00/.test(text) && /^\d\d55\d{10,11}$/.test(digits)) return readBrazilian(digits.slice(4));
+  return { error: t('input.phone.invalid') };
+}
+
+/** For sign-in, where the number must receive an SMS. */
+export function parseMobilePhone(typed: string): Parsed<Phone> {
+  const parsed = parsePhone(typed);
+  return parsed.value?.mobile === false ? { error: t('input.phone.mobile') } : parsed;
+}
+
+/** "(11) 98765-4321" in Brazil, "+351 912 345 678" elsewhere. */
+export function formatPhone(e164: string): string {
+  const brazilian = /^\+55(\d\d)(\d{4,5})(\d{4})$/.exec(e164);
+  if (brazilian) return `(${brazilian[1]}) ${brazilian[2]}-${brazilian[3]}`;
+  return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
+}

@@ -1,0 +1,1 @@
+export const account = { businessExists: 'Você já tem um negócio cadastrado.' } as const;

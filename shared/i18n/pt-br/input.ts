@@ -1,0 +1,32 @@
+export const input = {
+  required: 'Preencha este campo.',
+  invalid: 'Confira o campo {{field}}: {{reason}}',
+  tooLong: 'Use no máximo {{max}} caracteres.',
+  badCharacters: 'O texto tem caracteres que não podem ser salvos. Digite-o de novo.',
+  wholeNumber: 'Digite um número inteiro de {{min}} a {{max}}.',
+  amount: {
+    empty: 'Digite um valor, como 150,00.',
+    negative: 'O valor não pode ser negativo.',
+    zero: 'O valor precisa ser maior que zero.',
+    notANumber: 'Use só números no valor, como 150,00.',
+    separators: 'Confira a vírgula e os pontos. Escreva como 1.250,50.',
+    decimals: 'Use no máximo dois dígitos de centavos, como 150,50.',
+    tooLarge: 'O valor máximo é {{max}}.',
+    cents: 'O valor precisa estar em centavos inteiros.',
+  },
+  phone: {
+    empty: 'Digite o número de telefone com DDD.',
+    areaCode: 'Falta o DDD. Digite como (11) 98765-4321.',
+    mobile: 'Use um número de celular: o código chega por SMS.',
+    invalid: 'Este número não parece certo. Digite como (11) 98765-4321.',
+  },
+  day: {
+    format: 'Digite a data como 10/01/2027.',
+    impossible: 'Esta data não existe no calendário.',
+    range: 'Use uma data entre 2000 e 2099.',
+  },
+  month: 'Escolha um mês entre 2000 e 2099.',
+  time: 'Digite o horário como 14:30.',
+  instant: 'Informe data e hora válidas, entre 2000 e 2099.',
+  timeZone: 'Este fuso horário não existe. Use um nome como America/Sao_Paulo.',
+} as const;
