@@ -171,7 +171,12 @@ CREATE TABLE "receipts" (
 	"mime_type" text NOT NULL,
 	"uploaded_at" timestamp (3) with time zone NOT NULL,
 	"uploaded_by" uuid,
-	"reading" jsonb
+	"sent_by" text DEFAULT 'client' NOT NULL,
+	"file_hash" text,
+	"reading" jsonb,
+	"pix_fingerprint" text,
+	"reading_claimed_at" timestamp (3) with time zone,
+	"reading_attempts" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "appointments" (
@@ -265,8 +270,10 @@ CREATE INDEX "messages_business_id_index" ON "messages" USING btree ("business_i
 CREATE INDEX "commands_created_at_index" ON "commands" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "receipt_charges_charge_id_index" ON "receipt_charges" USING btree ("charge_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "receipt_charges_one_pending" ON "receipt_charges" USING btree ("charge_id") WHERE "receipt_charges"."decision" is null;--> statement-breakpoint
-CREATE INDEX "receipts_business_id_index" ON "receipts" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "receipts_business_id_file_hash_sequence_index" ON "receipts" USING btree ("business_id","file_hash","sequence");--> statement-breakpoint
+CREATE INDEX "receipts_business_id_pix_fingerprint_sequence_index" ON "receipts" USING btree ("business_id","pix_fingerprint","sequence");--> statement-breakpoint
 CREATE INDEX "receipts_uploaded_by_index" ON "receipts" USING btree ("uploaded_by");--> statement-breakpoint
+CREATE INDEX "receipts_unread_index" ON "receipts" USING btree ("sequence") WHERE "receipts"."reading" is null;--> statement-breakpoint
 CREATE INDEX "appointments_business_id_start_id_index" ON "appointments" USING btree ("business_id","start","id");--> statement-breakpoint
 CREATE INDEX "appointments_client_id_start_index" ON "appointments" USING btree ("client_id","start");--> statement-breakpoint
 CREATE INDEX "appointments_service_id_index" ON "appointments" USING btree ("service_id");--> statement-breakpoint

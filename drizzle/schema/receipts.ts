@@ -1,5 +1,16 @@
 import { sql } from 'drizzle-orm';
-import { bigint, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { MODES } from '../../shared/domain/business';
 import { RECEIPT_DECISIONS } from '../../shared/domain/charge-state';
 import type { ReceiptReading } from '../../shared/domain/receipt-reading';
 import { businessRef, formerUserRef } from './accounts';
@@ -16,9 +27,26 @@ export const receipts = pgTable(
     mimeType: text({ enum: ['image/jpeg', 'image/png', 'application/pdf'] }).notNull(),
     uploadedAt: instant().notNull(),
     uploadedBy: formerUserRef(),
+    /** The side that sent it, which outlives the account. */
+    sentBy: text({ enum: MODES }).notNull().default('client'),
+    /** SHA-256 of the stored file. */
+    fileHash: text(),
+    /** Null until it has been read. */
     reading: jsonb().$type<ReceiptReading>(),
+    /** The Pix id that was read, in the form in which ids are compared. */
+    pixFingerprint: text(),
+    /** When a server last took it to read. */
+    readingClaimedAt: instant(),
+    readingAttempts: integer().notNull().default(0),
   },
-  (table) => [index().on(table.businessId), index().on(table.uploadedBy)],
+  (table) => [
+    index().on(table.businessId, table.fileHash, table.sequence),
+    index().on(table.businessId, table.pixFingerprint, table.sequence),
+    index().on(table.uploadedBy),
+    index('receipts_unread_index')
+      .on(table.sequence)
+      .where(sql`${table.reading} is null`),
+  ],
 );
 
 const receiptRef = () => uuid().references(() => receipts.id, { onDelete: 'cascade' });
