@@ -1,0 +1,28 @@
+// Receipts live only in the tab's memory, so the oldest ones are let go.
+const MAX_KEPT = 24;
+
+const addresses = new Map<string, string>();
+
+export function keptBlob(name: string): string | undefined {
+  const address = addresses.get(name);
+  if (address) {
+    addresses.delete(name);
+    addresses.set(name, address);
+  }
+  return address;
+}
+
+export function keepBlob(name: string, blob: Blob): string {
+  const address = keptBlob(name) ?? URL.createObjectURL(blob);
+  addresses.set(name, address);
+  for (const [oldName, oldAddress] of [...addresses].slice(0, -MAX_KEPT)) {
+    URL.revokeObjectURL(oldAddress);
+    addresses.delete(oldName);
+  }
+  return address;
+}
+
+export function clearPrivateFiles(): void {
+  addresses.forEach((address) => URL.revokeObjectURL(address));
+  addresses.clear();
+}
