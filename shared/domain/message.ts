@@ -12,3 +12,6 @@ export const MESSAGE_KINDS = [
 ] as const;
 
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
+
+export const PLATFORMS = ['ios', 'android', 'web'] as const;
+export type DevicePlatform = (typeof PLATFORMS)[number];

@@ -1,0 +1,108 @@
+import { and, arrayOverlaps, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { charges, clients, messages, remindedCharges, reminders } from '@/drizzle/schema';
+import { balanceOf, chargeAllows } from '@shared/domain/charge-state';
+import { isPaused } from '@shared/domain/reminder-dates';
+import { reminderText } from '@shared/domain/reminder-text';
+import type { BusinessWrite } from '../business-write';
+import { groupBy, insertMany, isAnyOf } from '../db/rows';
+import { announceChange } from './announce';
+
+/** Every charge in the undelivered reminders that mention one of these. */
+function findUndelivered({ tx }: BusinessWrite, chargeIds: readonly string[]) {
+  const mentioning = tx
+    .select({ id: remindedCharges.reminderId })
+    .from(remindedCharges)
+    .where(isAnyOf(remindedCharges.chargeId, chargeIds));
+  return tx
+    .select({
+      message: messages,
+      entry: remindedCharges,
+      charge: charges,
+      linkedUserId: clients.linkedUserId,
+    })
+    .from(reminders)
+    .innerJoin(messages, eq(messages.id, reminders.messageId))
+    .innerJoin(remindedCharges, eq(remindedCharges.reminderId, reminders.id))
+    .innerJoin(charges, eq(charges.id, remindedCharges.chargeId))
+    .innerJoin(clients, eq(clients.id, charges.clientId))
+    .where(
+      and(
+        inArray(reminders.id, mentioning),
+        isNull(messages.deliveredAt),
+        eq(remindedCharges.withdrawn, false),
+      ),
+    )
+    .orderBy(charges.dueDate, charges.id);
+}
+
+/**
+ * Call after any change to these charges. A reminder that no device has picked up loses the charges that
+ * should no longer be chased and is restated with today's balances; left with none, it is deleted.
+ */
+export async function withdrawReminders(write: BusinessWrite, chargeIds: readonly string[]): Promise<void> {
+  const { tx, business, today } = write;
+  const rows = (await findUndelivered(write, chargeIds)).map(({ message, entry, charge, linkedUserId }) => {
+    const stands =
+      chargeAllows(charge, 'remind') &&
+      !isPaused(charge, today) &&
+      charge.dueDate === entry.dueDate &&
+      linkedUserId === message.userId;
+    const balanceCents = stands ? balanceOf(charge) : entry.balanceCents;
+    return { message, month: charge.month, entry: { ...entry, balanceCents, withdrawn: !stands } };
+  });
+  if (rows.length === 0) return;
+
+  const emptied: string[] = [];
+  const restated: { id: string; title: string; body: string; charge_ids: string[] }[] = [];
+  for (const [id, covered] of groupBy(rows, (row) => row.message.id)) {
+    const owed = covered.flatMap(({ entry, month }) => (entry.withdrawn ? [] : [{ ...entry, month }]));
+    if (owed.length === 0) emptied.push(id);
+    else {
+      const text = reminderText(business.name, owed, today);
+      restated.push({ id, ...text, charge_ids: owed.map((entry) => entry.chargeId) });
+    }
+  }
+
+  await insertMany(
+    tx,
+    remindedCharges,
+    rows.map((row) => row.entry),
+    sql`on conflict (charge_id, day) do update set balance_cents = excluded.balance_cents, withdrawn = excluded.withdrawn`,
+  );
+  await tx.delete(messages).where(isAnyOf(messages.id, emptied));
+  await tx.execute(sql`
+    update ${messages} set title = given.title, body = given.body, charge_ids = given.charge_ids
+    from json_to_recordset(${JSON.stringify(restated)}::text::json)
+      as given(id uuid, title text, body text, charge_ids uuid[])
+    where ${messages.id} = given.id`);
+  await announceChange(
+    tx,
+    rows.map((row) => row.message.userId),
+  );
+}
+
+/** Call after unlinking clients from an account: what it was told about them was meant for someone else. */
+export async function withdrawClientMessages(
+  write: BusinessWrite,
+  formerUserId: string,
+  clientIds: readonly string[],
+): Promise<void> {
+  const { tx, business } = write;
+  const owed = await tx.select({ id: charges.id }).from(charges).where(isAnyOf(charges.clientId, clientIds));
+  const chargeIds = owed.map((charge) => charge.id);
+  await withdrawReminders(write, chargeIds);
+  await tx
+    .delete(messages)
+    .where(
+      and(
+        eq(messages.userId, formerUserId),
+        eq(messages.businessId, business.id),
+        eq(messages.mode, 'client'),
+        or(
+          isAnyOf(messages.clientId, clientIds),
+          chargeIds.length > 0 ? arrayOverlaps(messages.chargeIds, chargeIds) : undefined,
+        ),
+      ),
+    );
+  await announceChange(tx, [formerUserId]);
+}
