@@ -1,0 +1,11 @@
+/** A request ends after this long without a byte in either direction. */
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** How often an unreachable server is tried again. */
+export const RECONNECT_INTERVAL_MS = 5_000;
+
+/** An answer younger than this is shown without asking again. Saves and live events refresh it sooner. */
+export const FRESH_FOR_MS = 30_000;
+
+/** Android cannot read back an AsyncStorage row of 2 MB. */
+export const MAX_CACHE_BYTES = 1_900_000;

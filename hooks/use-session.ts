@@ -1,0 +1,45 @@
+import { useShallow } from 'zustand/react/shallow';
+import type { Business, Me } from '@/lib/api';
+import { chooseMode, modeOf, useSessionStore } from '@/lib/session';
+import type { Mode } from '@shared/domain/business';
+
+export interface SessionSummary {
+  status: 'loading' | 'signedOut' | 'signedIn';
+  /** Signed in, and the name prompt is still to be answered. */
+  needsName: boolean;
+  hasBusiness: boolean;
+  mode: Mode;
+  /** The server ended the last sign-in. */
+  expired: boolean;
+}
+
+/** What the layouts route by. */
+export function useSession(): SessionSummary {
+  return useSessionStore(
+    useShallow((session) => ({
+      status: session.status,
+      needsName: session.status === 'signedIn' && session.me?.user.name === '',
+      hasBusiness: session.status === 'signedIn' && Boolean(session.me?.business),
+      mode: modeOf(session),
+      expired: session.expired,
+    })),
+  );
+}
+
+/** For screens behind sign-in. */
+export function useMe(): Me {
+  const me = useSessionStore((session) => session.me);
+  if (!me) throw new Error('useMe was called outside the signed-in screens');
+  return me;
+}
+
+/** For the professional's screens. Elsewhere, `useMe().business` may be null. */
+export function useBusiness(): Business {
+  const { business } = useMe();
+  if (!business) throw new Error("useBusiness was called outside the professional's screens");
+  return business;
+}
+
+export function useMode(): { mode: Mode; setMode: (mode: Mode) => void } {
+  return { mode: useSessionStore(modeOf), setMode: chooseMode };
+}

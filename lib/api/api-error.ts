@@ -1,0 +1,58 @@
+import { isTRPCClientError, TRPCClientError } from '@trpc/client';
+import type { AppRouter } from '@/server/router';
+import { t } from '@shared/i18n';
+
+interface Details {
+  status: number;
+  reason?: string;
+  field?: string;
+}
+
+/** The status of a call that got no answer. The server may still have acted on it. */
+const NO_ANSWER = 0;
+
+/** The one failure of every call. Its message is Portuguese and fit to show. */
+export class ApiError extends TRPCClientError<AppRouter> {
+  readonly status: number;
+  readonly reason: string | undefined;
+  /** The input that the server refused, such as `pix.key`. */
+  readonly field: string | undefined;
+
+  constructor(message: string, { status, reason, field }: Details, cause?: Error) {
+    super(message, { cause });
+    // tRPC's constructor resets the prototype to its own.
+    Object.setPrototypeOf(this, ApiError.prototype);
+    this.name = 'ApiError';
+    this.status = status;
+    this.reason = reason;
+    this.field = field;
+  }
+
+  get offline(): boolean {
+    return this.status === NO_ANSWER;
+  }
+}
+
+export function noAnswer(reason: 'noConnection' | 'timedOut' = 'noConnection'): ApiError {
+  return new ApiError(t(`offline.${reason}`), { status: NO_ANSWER, reason });
+}
+
+/** Any thrown value as an ApiError. What is not the server's own wording becomes a general message. */
+export function asApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (isTRPCClientError<AppRouter>(error) && error.data) {
+    const { httpStatus, reason, field } = error.data;
+    return new ApiError(error.message, { status: httpStatus, reason, field });
+  }
+  return new ApiError(t('offline.unexpected'), { status: 500 }, error instanceof Error ? error : undefined);
+}
+
+/** The refusal in an HTTP route's answer. A proxy in between may answer with something other than JSON. */
+export function refusalIn(status: number, text: string): ApiError {
+  try {
+    const { message, reason, field } = JSON.parse(text) as Partial<Details> & { message?: string };
+    return new ApiError(message ?? t('offline.unexpected'), { status, reason, field });
+  } catch {
+    return new ApiError(t('offline.unexpected'), { status });
+  }
+}

@@ -1,0 +1,28 @@
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+/** Never less than the text's size in UTF-8. */
+const bytesOf = (text: string): number => text.length + 2 * (text.match(/[^\0-\x7f]/g)?.length ?? 0);
+
+const isEssential = (query: StoredQuery): number => Number(query.meta?.offline === true);
+
+/** The cache as JSON of at most `maxBytes`: what offline use needs comes first, then the most recent. */
+export function serializeWithin(maxBytes: number, cache: PersistedClient): string {
+  const frame = JSON.stringify({ ...cache, clientState: { mutations: [], queries: [] } });
+  const byPriority = [...cache.clientState.queries].sort(
+    (a, b) => isEssential(b) - isEssential(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+  let room = maxBytes - bytesOf(frame);
+  const kept: string[] = [];
+  for (const query of byPriority) {
+    // A refresh that failed is no reason to open the next launch on an error.
+    const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
+    const json = JSON.stringify({ ...query, state });
+    const size = bytesOf(json) + 1;
+    if (size > room) continue;
+    room -= size;
+    kept.push(json);
+  }
+  return frame.replace('"queries":[]', () => `"queries":[${kept.join()}]`);
+}

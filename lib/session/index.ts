@@ -1,0 +1,90 @@
+import { QueryObserver } from '@tanstack/react-query';
+import type { Mode } from '@shared/domain/business';
+import { api, queryClient } from '../api';
+import { ME_KEY } from '../api/query-client';
+import { clearCache, openCache } from '../api/stored-cache';
+import { clearPrivateFiles } from '../device/private-files';
+import { currentToken, useSessionStore } from './session-store';
+import { forgetSignIn, loadMode, loadSignIn, saveMode, saveSignIn, type SignIn } from './stored-sign-in';
+
+export { modeOf, useSessionStore } from './session-store';
+
+export type SignOutReason = 'signedOut' | 'expired' | 'deleted';
+type SignOutHandler = (reason: SignOutReason) => unknown;
+
+const signOutHandlers = new Set<SignOutHandler>([clearPrivateFiles]);
+let stopWatchingMe: (() => void) | undefined;
+let restoring: Promise<void> | undefined;
+let ending: Promise<void> | undefined;
+
+/** Registers a clean-up for whatever holds the user's data outside the cache. It must need no network. */
+export function onSignOut(handler: SignOutHandler): () => void {
+  signOutHandlers.add(handler);
+  return () => void signOutHandlers.delete(handler);
+}
+
+async function begin({ token, userId }: SignIn): Promise<void> {
+  const [chosenMode] = await Promise.all([loadMode(), openCache(userId)]);
+  useSessionStore.setState({ status: 'loading', token, chosenMode, expired: false });
+
+  const observer = new QueryObserver(queryClient, {
+    queryKey: ME_KEY,
+    queryFn: () => api.trpc.account.me.query(),
+    meta: { offline: true },
+  });
+  const publish = (): void => {
+    const me = observer.getCurrentResult().data;
+    if (me) useSessionStore.setState({ status: 'signedIn', me });
+  };
+  stopWatchingMe = observer.subscribe(publish);
+  publish();
+}
+
+function end(reason: SignOutReason): Promise<void> {
+  stopWatchingMe?.();
+  useSessionStore.setState({ status: 'signedOut', token: null, expired: reason === 'expired' });
+  ending = Promise.allSettled([
+    forgetSignIn(),
+    clearCache(),
+    ...[...signOutHandlers].map(async (handler) => handler(reason)),
+  ]).then(() => undefined);
+  return ending;
+}
+
+useSessionStore.subscribe(({ expired, token }) => {
+  if (expired && token) void end('expired');
+});
+
+/** Picks up the stored sign-in, once. The app calls it at launch, and so does work in the background. */
+export function restoreSession(): Promise<void> {
+  restoring ??= loadSignIn()
+    // Android cannot decrypt the token after some changes to the screen lock.
+    .catch(() => null)
+    .then((signIn) => (signIn ? begin(signIn) : useSessionStore.setState({ status: 'signedOut' })));
+  return restoring;
+}
+
+export async function signIn(phone: string, code: string): Promise<void> {
+  const { token, user } = await api.verifyCode(phone, code);
+  await ending;
+  queryClient.clear();
+  await saveSignIn({ token, userId: user.id });
+  await begin({ token, userId: user.id });
+}
+
+export async function signOut(): Promise<void> {
+  const token = currentToken();
+  await end('signedOut');
+  if (token) await api.signOut(token).catch(() => undefined);
+}
+
+export async function deleteAccount(): Promise<void> {
+  await api.deleteAccount();
+  await end('deleted');
+}
+
+/** Takes effect at once, offline too. The account's copy only decides where another device lands. */
+export function chooseMode(mode: Mode): void {
+  useSessionStore.setState({ chosenMode: mode });
+  void Promise.allSettled([saveMode(mode), api.trpc.account.update.mutate({ lastMode: mode })]);
+}

@@ -1,0 +1,33 @@
+import { create } from 'zustand';
+import type { Mode } from '@shared/domain/business';
+import type { Me } from '../api/types';
+
+export interface Session {
+  status: 'loading' | 'signedOut' | 'signedIn';
+  token: string | null;
+  /** Kept in memory after sign-out, for the screens that are still sliding away. */
+  me: Me | null;
+  /** The side chosen on this device, which wins over the account's last one. */
+  chosenMode: Mode | null;
+  /** The server ended the sign-in, which the sign-in screen explains. */
+  expired: boolean;
+}
+
+export const useSessionStore = create<Session>(() => ({
+  status: 'loading',
+  token: null,
+  me: null,
+  chosenMode: null,
+  expired: false,
+}));
+
+export const currentToken = (): string | null => useSessionStore.getState().token;
+
+/** A late 401 for an earlier sign-in must not end the current one. */
+export function expireToken(token: string): void {
+  if (token === currentToken()) useSessionStore.setState({ expired: true });
+}
+
+export function modeOf({ me, chosenMode }: Session): Mode {
+  return me?.business ? (chosenMode ?? me.user.lastMode) : 'client';
+}
