@@ -3,6 +3,7 @@ import { users } from '@/drizzle/schema';
 import { accountUpdate } from '@shared/schemas/account';
 import { only } from '../db/rows';
 import { router, userProcedure } from '../trpc';
+import { businessHoldings } from './account-deletion';
 import { findOwnBusiness } from './ownership';
 
 export const accountRouter = router({
@@ -11,6 +12,8 @@ export const accountRouter = router({
     business: (await findOwnBusiness(ctx)) ?? null,
     smsAvailable: ctx.runtime.sms.hasGateway,
   })),
+
+  holdings: userProcedure.query(({ ctx }) => businessHoldings(ctx)),
 
   update: userProcedure.input(accountUpdate).mutation(async ({ ctx, input }) =>
     only(

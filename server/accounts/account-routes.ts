@@ -1,6 +1,27 @@
+import { pipeline } from 'node:stream/promises';
+import { makeZip } from 'client-zip';
 import { Router } from 'express';
+import { dayIn, DEFAULT_TIME_ZONE } from '@shared/domain/zone';
 import type { Runtime } from '../runtime';
+import { deleteAccount } from './account-deletion';
+import { exportedFiles } from './account-export';
+import { findOwnBusiness } from './ownership';
+import { authenticate } from './sign-ins';
 
-export function accountRoutes(_runtime: Runtime): Router {
-  return Router();
+export function accountRoutes(runtime: Runtime): Router {
+  return Router()
+    .get('/account/export', async (request, response) => {
+      const caller = await authenticate(runtime, request.headers.authorization);
+      const business = await findOwnBusiness(caller);
+      const today = dayIn(caller.now, business?.timeZone ?? DEFAULT_TIME_ZONE);
+      response.attachment(`mes-certo-${today}.zip`).set('Cache-Control', 'no-store');
+      // A failure midway cuts the connection, so a partial file never passes for a whole one.
+      await pipeline(makeZip(exportedFiles(caller, business)), response).catch((error: unknown) =>
+        runtime.log.warn({ err: error }, 'Export interrupted'),
+      );
+    })
+    .delete('/account', async (request, response) => {
+      await deleteAccount(await authenticate(runtime, request.headers.authorization));
+      response.json({ ok: true });
+    });
 }

@@ -1,10 +1,13 @@
+import { eq } from 'drizzle-orm';
 import { businesses } from '@/drizzle/schema';
 import { BUSINESS_DEFAULTS } from '@shared/domain/business';
 import { DEFAULT_TIME_ZONE } from '@shared/domain/zone';
 import { t } from '@shared/i18n';
-import { businessCreate } from '@shared/schemas/account';
-import { conflict } from '../errors';
-import { router, userProcedure } from '../trpc';
+import { businessCreate, businessUpdate } from '@shared/schemas/account';
+import { announceToClients } from '../clients/linking';
+import { only } from '../db/rows';
+import { badInput, conflict } from '../errors';
+import { ownerProcedure, router, userProcedure } from '../trpc';
 
 export const businessRouter = router({
   create: userProcedure.input(businessCreate).mutation(async ({ ctx, input }) => {
@@ -22,4 +25,23 @@ export const businessRouter = router({
     if (!business) throw conflict(t('account.businessExists'), 'businessExists');
     return business;
   }),
+
+  update: ownerProcedure.input(businessUpdate).mutation(({ ctx, input: { commandId, ...change } }) =>
+    ctx.write(commandId, async (write) => {
+      const { tx, business } = write;
+      if (change.smsReminders && !business.smsReminders && !ctx.runtime.sms.hasGateway) {
+        throw badInput(t('account.noSmsGateway'), 'smsReminders');
+      }
+      const saved = only(
+        await tx
+          .update(businesses)
+          // The name keeps the statement valid when nothing is sent.
+          .set({ name: business.name, ...change })
+          .where(eq(businesses.id, business.id))
+          .returning(),
+      );
+      await announceToClients(tx, business.id);
+      return saved;
+    }),
+  ),
 });

@@ -1,25 +1,77 @@
-import { sql } from 'drizzle-orm';
-import { clients, users } from '@/drizzle/schema';
-import { fold } from '@shared/domain/text';
-import { clientCreate } from '@shared/schemas/clients';
-import { only } from '../db/rows';
-import { ownerProcedure, router } from '../trpc';
+import { and, eq } from 'drizzle-orm';
+import { clients } from '@/drizzle/schema';
+import { LIMITS } from '@shared/domain/limits';
+import * as schemas from '@shared/schemas/clients';
+import { byId } from '@shared/schemas/fields';
+import { ownerProcedure, router, userProcedure } from '../trpc';
+import { clientView, isClientOf, listClients } from './client-list';
+import { deleteClient, deletionImpact } from './delete-client';
+import { getClient } from './lookup';
+import { disownClient, listProfessionals } from './professionals';
+import { createClient, importClients, updateClient } from './save-client';
 
 export const clientsRouter = router({
-  create: ownerProcedure.input(clientCreate).mutation(({ ctx, input: { commandId, ...client } }) =>
-    ctx.write(commandId, async ({ tx, business, now }) =>
-      only(
-        await tx
-          .insert(clients)
-          .values({
-            ...client,
-            businessId: business.id,
-            foldedName: fold(client.name),
-            linkedUserId: sql`(select id from ${users} where phone = ${client.phone})`,
-            createdAt: now,
-          })
-          .returning(),
-      ),
-    ),
+  list: ownerProcedure.input(schemas.clientList).query(({ ctx, input }) => listClients(ctx, input)),
+
+  get: ownerProcedure
+    .input(byId)
+    .query(async ({ ctx, input }) => clientView(await getClient(ctx.db, ctx.business.id, input.id))),
+
+  /** For the form's warning that a phone is shared. */
+  withPhone: ownerProcedure.input(schemas.byPhone).query(({ ctx, input }) =>
+    ctx.db
+      .select({ id: clients.id, name: clients.name })
+      .from(clients)
+      .where(and(isClientOf(ctx.business.id), eq(clients.phone, input.phone)))
+      .orderBy(clients.foldedName)
+      .limit(LIMITS.pageSize),
   ),
+
+  /** The app marks contacts against these, so the address book never leaves the phone. */
+  phones: ownerProcedure.query(async ({ ctx }) => {
+    const rows = await ctx.db
+      .selectDistinct({ phone: clients.phone })
+      .from(clients)
+      .where(isClientOf(ctx.business.id));
+    return rows.map((row) => row.phone);
+  }),
+
+  create: ownerProcedure
+    .input(schemas.clientCreate)
+    .mutation(({ ctx, input: { commandId, ...person } }) =>
+      ctx.write(commandId, (write) => createClient(write, person)),
+    ),
+
+  import: ownerProcedure
+    .input(schemas.clientImport)
+    .mutation(({ ctx, input }) =>
+      ctx.write(input.commandId, (write) => importClients(write, input.contacts)),
+    ),
+
+  /** Also archives and restores, through `archived`. */
+  update: ownerProcedure
+    .input(schemas.clientUpdate)
+    .mutation(({ ctx, input: { commandId, ...change } }) =>
+      ctx.write(commandId, (write) => updateClient(write, change)),
+    ),
+
+  deletionImpact: ownerProcedure
+    .input(byId)
+    .query(async ({ ctx, input }) =>
+      deletionImpact(ctx.db, await getClient(ctx.db, ctx.business.id, input.id)),
+    ),
+
+  delete: ownerProcedure.input(schemas.commandById).mutation(({ ctx, input }) =>
+    ctx.write(input.commandId, async (write) => {
+      await deleteClient(write, await getClient(write.tx, write.business.id, input.id));
+      return { id: input.id };
+    }),
+  ),
+
+  professionals: userProcedure.query(({ ctx }) => listProfessionals(ctx)),
+
+  disown: userProcedure.input(byId).mutation(async ({ ctx, input }) => {
+    await disownClient(ctx, input.id);
+    return { id: input.id };
+  }),
 });

@@ -1,9 +1,51 @@
-import { services } from '@/drizzle/schema';
-import { serviceCreate } from '@shared/schemas/clients';
+import { and, eq, sql } from 'drizzle-orm';
+import { appointments, enrollments, services } from '@/drizzle/schema';
+import { commandById, serviceCreate, serviceList, serviceUpdate } from '@shared/schemas/clients';
+import { byId } from '@shared/schemas/fields';
+import { pager } from '../db/paging';
 import { only } from '../db/rows';
+import type { Database } from '../db/store';
 import { ownerProcedure, router } from '../trpc';
+import { getService } from './lookup';
+
+async function isInUse(db: Database, serviceId: string): Promise<boolean> {
+  const uses = await db
+    .select({ id: enrollments.id })
+    .from(enrollments)
+    .where(eq(enrollments.serviceId, serviceId))
+    .unionAll(
+      db.select({ id: appointments.id }).from(appointments).where(eq(appointments.serviceId, serviceId)),
+    )
+    .limit(1);
+  return uses.length > 0;
+}
 
 export const servicesRouter = router({
+  list: ownerProcedure.input(serviceList).query(async ({ ctx, input }) => {
+    const paging = pager(input, [
+      [sql`${services.name} collate "und-x-icu"`, 'text'],
+      [services.id, 'uuid'],
+    ]);
+    const rows = await ctx.db
+      .select()
+      .from(services)
+      .where(
+        and(
+          eq(services.businessId, ctx.business.id),
+          eq(services.archived, input.archived ?? false),
+          paging.after,
+        ),
+      )
+      .orderBy(...paging.orderBy)
+      .limit(paging.limit);
+    return paging.page(rows, (row) => [row.name, row.id]);
+  }),
+
+  get: ownerProcedure.input(byId).query(async ({ ctx, input }) => ({
+    ...(await getService(ctx.db, ctx.business.id, input.id)),
+    inUse: await isInUse(ctx.db, input.id),
+  })),
+
   create: ownerProcedure.input(serviceCreate).mutation(({ ctx, input: { commandId, ...service } }) =>
     ctx.write(commandId, async ({ tx, business, now }) =>
       only(
@@ -13,5 +55,23 @@ export const servicesRouter = router({
           .returning(),
       ),
     ),
+  ),
+
+  update: ownerProcedure.input(serviceUpdate).mutation(({ ctx, input: { commandId, ...change } }) =>
+    ctx.write(commandId, async ({ tx, business }) => {
+      const { id } = await getService(tx, business.id, change.id);
+      return only(await tx.update(services).set(change).where(eq(services.id, id)).returning());
+    }),
+  ),
+
+  /** A service in use is archived instead, since deleting it would take its sessions along. */
+  delete: ownerProcedure.input(commandById).mutation(({ ctx, input }) =>
+    ctx.write(input.commandId, async ({ tx, business }) => {
+      const { id } = await getService(tx, business.id, input.id);
+      const archived = await isInUse(tx, id);
+      if (archived) await tx.update(services).set({ archived }).where(eq(services.id, id));
+      else await tx.delete(services).where(eq(services.id, id));
+      return { id, archived };
+    }),
   ),
 });

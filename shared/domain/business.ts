@@ -1,4 +1,4 @@
-import type { WallTime } from './calendar';
+import { minutesOf, type WallTime } from './calendar';
 
 export const MODES = ['pro', 'client'] as const;
 export type Mode = (typeof MODES)[number];
@@ -26,6 +26,8 @@ export const BUSINESS_DEFAULTS = {
   workingHours: [1, 2, 3, 4, 5].map((weekday): WorkingPeriod => ({ weekday, start: '08:00', end: '18:00' })),
 };
 
+export const MAX_PERIODS_PER_DAY = 8;
+
 /** The least and greatest value of each whole-number setting. */
 export const RANGES = {
   durationMin: [15, 480],
@@ -33,3 +35,16 @@ export const RANGES = {
   reminderDaysAfterDue: [0, 60],
   cancelWindowHours: [0, 720],
 } as const;
+
+/** In order, with periods that touch or overlap joined, so that a session can span them. */
+export function mergeWorkingHours(periods: readonly WorkingPeriod[]): WorkingPeriod[] {
+  const merged: WorkingPeriod[] = [];
+  for (const period of [...periods].sort(
+    (a, b) => a.weekday - b.weekday || minutesOf(a.start) - minutesOf(b.start),
+  )) {
+    const last = merged[merged.length - 1];
+    if (last?.weekday !== period.weekday || last.end < period.start) merged.push({ ...period });
+    else if (last.end < period.end) last.end = period.end;
+  }
+  return merged;
+}

@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { MODES, RANGES } from '../domain/business';
+import { MAX_PERIODS_PER_DAY, mergeWorkingHours, MODES, PIX_KEY_TYPES, RANGES } from '../domain/business';
 import { LIMITS } from '../domain/limits';
+import { parsePixKey, parsePixLabel } from '../domain/pix-key';
+import { t } from '../i18n';
 import * as fields from './fields';
 
 export const accountUpdate = z.object({ name: fields.name.optional(), lastMode: z.enum(MODES).optional() });
@@ -11,3 +13,37 @@ export const businessCreate = z.object({
   paymentInstructions: fields.text(LIMITS.instructionsLength),
   timeZone: fields.timeZone.optional(),
 });
+
+const pixAccount = z
+  .object({
+    keyType: z.enum(PIX_KEY_TYPES),
+    key: z.string(),
+    name: fields.parsedBy(parsePixLabel),
+    city: fields.parsedBy(parsePixLabel),
+  })
+  .transform((pix, context) => {
+    const key = parsePixKey(pix.keyType, pix.key);
+    if (key.error === undefined) return { ...pix, key: key.value };
+    context.addIssue({ code: 'custom', path: ['key'], message: key.error });
+    return z.NEVER;
+  });
+
+const workingPeriod = z
+  .object({ weekday: fields.weekday, start: fields.wallTime, end: fields.wallTime })
+  .refine(({ start, end }) => start < end, { path: ['end'], error: t('account.hours.endBeforeStart') });
+
+/** Other keys are dropped, so a whole Business can be sent back with one field changed. */
+export const businessUpdate = businessCreate
+  .extend({
+    commandId: fields.commandId,
+    pix: pixAccount.nullable(),
+    dueDay: fields.wholeNumber(RANGES.dueDay),
+    reminderDaysAfterDue: fields.wholeNumber(RANGES.reminderDaysAfterDue),
+    smsReminders: z.boolean(),
+    cancelWindowHours: fields.wholeNumber(RANGES.cancelWindowHours),
+    workingHours: z
+      .array(workingPeriod)
+      .max(7 * MAX_PERIODS_PER_DAY)
+      .transform(mergeWorkingHours),
+  })
+  .partial();

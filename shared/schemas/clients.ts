@@ -1,19 +1,46 @@
 import { z } from 'zod';
 import { RANGES } from '../domain/business';
 import { LIMITS } from '../domain/limits';
+import { t } from '../i18n';
 import * as fields from './fields';
 
-export const clientCreate = z.object({
-  commandId: fields.commandId.optional(),
-  name: fields.name,
-  phone: fields.phone,
+const command = { commandId: fields.commandId.optional() };
+const archived = z.boolean().optional();
+
+export const commandById = fields.byId.extend(command);
+export const byPhone = z.object({ phone: fields.phone });
+
+const contact = z.object({ name: fields.name, phone: fields.phone });
+const newClient = contact.extend({
   note: fields.text(LIMITS.noteLength).optional(),
   dueDay: fields.wholeNumber(RANGES.dueDay).nullish(),
 });
+const clientChange = newClient.partial().extend({ id: fields.id, archived });
+
+export const clientCreate = newClient.extend(command);
+export const clientUpdate = clientChange.extend(command);
+export const clientList = z
+  .object({ ...fields.paging, search: fields.search.optional(), archived })
+  .default({});
+
+export const clientImport = z.object({
+  ...command,
+  // Counted first, so that an oversized list is refused before any phone is parsed.
+  contacts: z
+    .array(z.unknown())
+    .refine((list) => list.length <= LIMITS.batchSize, t('clients.import.tooMany', { max: LIMITS.batchSize }))
+    .pipe(z.array(contact)),
+});
+
+export type NewClient = z.output<typeof newClient>;
+export type ClientChange = z.output<typeof clientChange>;
+export type ClientList = z.output<typeof clientList>;
 
 export const serviceCreate = z.object({
-  commandId: fields.commandId.optional(),
+  ...command,
   name: fields.name,
   durationMin: fields.wholeNumber(RANGES.durationMin),
   priceCents: fields.cents,
 });
+export const serviceUpdate = serviceCreate.partial().extend({ id: fields.id, archived });
+export const serviceList = z.object({ ...fields.paging, archived }).default({});

@@ -1,0 +1,19 @@
+import { trpc, type RouterOutputs } from '@/lib/api';
+import { LIMITS } from '@shared/domain/limits';
+
+export type Service = RouterOutputs['services']['list']['items'][number];
+
+/** Paged by name. `data.items` holds every page loaded so far. */
+export function useServices({ archived = false } = {}) {
+  return trpc.services.list.useInfiniteQuery(
+    { archived, limit: LIMITS.maxPageSize },
+    {
+      getNextPageParam: (page) => page.nextCursor,
+      select: (data) => ({ ...data, items: data.pages.flatMap((page) => page.items) }),
+    },
+  );
+}
+
+export function useService(id: string | undefined) {
+  return trpc.services.get.useQuery({ id: id ?? '' }, { enabled: Boolean(id) });
+}

@@ -1,0 +1,58 @@
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { businesses, charges, clients, isUnpaid, receipts, users } from '@/drizzle/schema';
+import { isClientOf } from '../clients/client-list';
+import { announceToClients, lockAccounts } from '../clients/linking';
+import { only } from '../db/rows';
+import type { Database } from '../db/store';
+import { announceChange } from '../messages/announce';
+import type { Caller } from '../runtime';
+import { findOwnBusiness } from './ownership';
+
+export interface BusinessHoldings {
+  clients: number;
+  charges: number;
+  receipts: number;
+  balanceCents: number;
+}
+
+/** What deleting the account would take with it. Null without a business. */
+export async function businessHoldings(caller: Caller): Promise<BusinessHoldings | null> {
+  const { db } = caller;
+  const business = await findOwnBusiness(caller);
+  if (!business) return null;
+  const unpaid = await db
+    .select({
+      balanceCents: sql`coalesce(sum(${charges.amountCents} - ${charges.paidCents}), 0)`.mapWith(Number),
+    })
+    .from(charges)
+    .where(and(eq(charges.businessId, business.id), isUnpaid(charges)));
+  return {
+    ...only(unpaid),
+    clients: await db.$count(clients, isClientOf(business.id)),
+    charges: await db.$count(charges, eq(charges.businessId, business.id)),
+    receipts: await db.$count(receipts, eq(receipts.businessId, business.id)),
+  };
+}
+
+/** The foreign keys do the rest: the business goes with its owner, and other businesses only lose the link. */
+export function deleteAccount({ db, user }: Caller): Promise<void> {
+  return db.transaction(async (tx) => {
+    const asClient = tx
+      .select({ id: clients.businessId })
+      .from(clients)
+      .where(eq(clients.linkedUserId, user.id));
+    // Waits for every write that could still address this user.
+    const affected = await tx
+      .select()
+      .from(businesses)
+      .where(or(eq(businesses.ownerUserId, user.id), inArray(businesses.id, asClient)))
+      .orderBy(businesses.id)
+      .for('no key update');
+    await lockAccounts(tx);
+
+    const own = affected.find((business) => business.ownerUserId === user.id);
+    if (own) await announceToClients(tx, own.id);
+    await announceChange(tx, [user.id, ...affected.map((business) => business.ownerUserId)]);
+    await tx.delete(users).where(eq(users.id, user.id));
+  });
+}
