@@ -224,9 +224,7 @@ CREATE TABLE "appointments" (
 	"status" text DEFAULT 'scheduled' NOT NULL,
 	"rescheduled_from" timestamp (3) with time zone,
 	"cancelled_by" text,
-	"version" integer DEFAULT 1 NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
-	"note_version" integer DEFAULT 0 NOT NULL,
 	"price_cents" integer NOT NULL,
 	"billed_cents" integer DEFAULT 0 NOT NULL,
 	"billed_month" text,
@@ -324,6 +322,7 @@ CREATE INDEX "receipts_unread_index" ON "receipts" USING btree ("sequence") WHER
 CREATE INDEX "appointments_business_id_start_id_index" ON "appointments" USING btree ("business_id","start","id");--> statement-breakpoint
 CREATE INDEX "appointments_client_id_start_index" ON "appointments" USING btree ("client_id","start");--> statement-breakpoint
 CREATE INDEX "appointments_service_id_index" ON "appointments" USING btree ("service_id");--> statement-breakpoint
+CREATE INDEX "appointments_done_index" ON "appointments" USING btree ("client_id","service_id","start") WHERE "appointments"."status" = 'done';--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_enrollment_id_occurrence_index" ON "appointments" USING btree ("enrollment_id","occurrence");--> statement-breakpoint
 CREATE INDEX "appointments_unsettled_index" ON "appointments" USING btree ("business_id","start") WHERE (not "appointments"."waived" and ((case when "appointments"."status" in ('confirmed', 'done') then "appointments"."price_cents" else 0 end) - "appointments"."billed_cents") <> 0);--> statement-breakpoint
 CREATE INDEX "appointments_unconfirmed_index" ON "appointments" USING btree ("business_id","start") WHERE ("appointments"."status" in ('scheduled', 'rescheduled') and "appointments"."price_cents" > 0 and not "appointments"."waived");--> statement-breakpoint

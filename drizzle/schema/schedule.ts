@@ -68,10 +68,7 @@ export const appointments = pgTable(
     status: text({ enum: APPOINTMENT_STATUSES }).notNull().default('scheduled'),
     rescheduledFrom: instant(),
     cancelledBy: text({ enum: MODES }),
-    /** Counts changes of status and time. */
-    version: integer().notNull().default(1),
     note: text().notNull().default(''),
-    noteVersion: integer().notNull().default(0),
     /** Its cost once confirmed or done: the enrollment's price in its month, or the service's. */
     priceCents: integer().notNull(),
     /** The sum of its lines on live charges, and the earliest month among those charges. */
@@ -83,6 +80,9 @@ export const appointments = pgTable(
     index().on(table.businessId, table.start, table.id),
     index().on(table.clientId, table.start),
     index().on(table.serviceId),
+    index('appointments_done_index')
+      .on(table.clientId, table.serviceId, table.start)
+      .where(sql`${table.status} = 'done'`),
     uniqueIndex().on(table.enrollmentId, table.occurrence),
     index('appointments_unsettled_index').on(table.businessId, table.start).where(isUnsettled(table)),
     index('appointments_unconfirmed_index').on(table.businessId, table.start).where(isUnconfirmed(table)),

@@ -1,3 +1,29 @@
-import { router } from '../trpc';
+import { dayIn } from '@shared/domain/zone';
+import { byId } from '@shared/schemas/fields';
+import * as inputs from '@shared/schemas/schedule';
+import { ownerProcedure, router } from '../trpc';
+import { endEnrollment } from './ending';
+import { enroll } from './enrolling';
+import { getEnrollment, listEnrollments } from './enrollment-views';
 
-export const enrollmentsRouter = router({});
+export const enrollmentsRouter = router({
+  list: ownerProcedure
+    .input(inputs.enrollmentList)
+    .query(({ ctx: { db, business, now }, input }) =>
+      listEnrollments(db, business.id, input, dayIn(now, business.timeZone)),
+    ),
+
+  get: ownerProcedure
+    .input(byId)
+    .query(({ ctx: { db, business, now }, input }) =>
+      getEnrollment(db, business.id, input.id, dayIn(now, business.timeZone)),
+    ),
+
+  create: ownerProcedure
+    .input(inputs.enrollmentCreate)
+    .mutation(({ ctx, input }) => ctx.write(input.commandId, (write) => enroll(write, input))),
+
+  end: ownerProcedure
+    .input(inputs.enrollmentEnd)
+    .mutation(({ ctx, input }) => ctx.write(input.commandId, (write) => endEnrollment(write, input.id))),
+});

@@ -1,3 +1,4 @@
 import type { Job } from '../runtime';
+import { topUpSchedules } from './top-up';
 
-export const scheduleJobs: Record<string, Job> = {};
+export const scheduleJobs: Record<string, Job> = { topUpSchedules };

@@ -1,0 +1,103 @@
+import { eq } from 'drizzle-orm';
+import { appointments, clients, type Appointment, type Client } from '@/drizzle/schema';
+import { obstacleTo, statusAfter, type AppointmentAction } from '@shared/domain/appointment-state';
+import { formatWhen } from '@shared/domain/session-format';
+import { fitsWorkingHours } from '@shared/domain/slots';
+import { t } from '@shared/i18n';
+import type { AppointmentChange, AppointmentMove } from '@shared/schemas/schedule';
+import { writeBusiness, type BusinessWrite } from '../business-write';
+import { conflict, found, notFound } from '../errors';
+import { announceChange } from '../messages/announce';
+import type { Caller } from '../runtime';
+import { getEntry, type AgendaEntry } from './agenda';
+import { requireFree } from './clashes';
+import { getSession, type ClientSession } from './client-sessions';
+import { tellCancelled, tellRescheduled } from './notices';
+import { priceMovedSession } from './pricing';
+
+type Change = (write: BusinessWrite, session: Appointment, client: Client) => Promise<void>;
+
+/** Runs either side's change to a session under the business's lock, and answers with that side's view. */
+export async function changeSession(
+  caller: Caller,
+  name: string,
+  { id, commandId, seenStart }: Pick<AppointmentChange, 'id' | 'commandId' | 'seenStart'>,
+  change: Change,
+): Promise<AgendaEntry | ClientSession> {
+  const { businessId } = await getSession(caller.db, caller.user.id, id);
+  return writeBusiness(caller, { businessId, command: { name, id: commandId } }, async (write) => {
+    const { tx, business, actor } = write;
+    const [row] = await tx
+      .select({ session: appointments, client: clients })
+      .from(appointments)
+      .innerJoin(clients, eq(clients.id, appointments.clientId))
+      .where(eq(appointments.id, id));
+    const { session, client } = found(row);
+    if (actor === 'client' && client.linkedUserId !== caller.user.id) throw notFound();
+    if (seenStart && seenStart.getTime() !== session.start.getTime()) {
+      throw conflict(
+        t('schedule.errors.moved', { when: formatWhen(session.start, business.timeZone) }),
+        'moved',
+      );
+    }
+
+    await change(write, session, client);
+    await announceChange(tx, [client.linkedUserId]);
+    return actor === 'pro' ? getEntry(tx, businessId, id) : getSession(tx, caller.user.id, id);
+  });
+}
+
+function requireAllowed(
+  { business, actor, now }: BusinessWrite,
+  session: Appointment,
+  action: AppointmentAction,
+): void {
+  const { cancelWindowHours } = business;
+  const obstacle = obstacleTo(action, { ...session, cancelWindowHours }, actor, now);
+  if (obstacle === 'status') throw conflict(t(`schedule.errors.status.${session.status}`), obstacle);
+  if (obstacle === 'role') throw conflict(t('schedule.errors.role'), obstacle);
+  if (obstacle === 'window')
+    throw conflict(t('schedule.errors.window', { count: cancelWindowHours }), obstacle);
+}
+
+export function statusChange({ action, seenStart }: AppointmentChange): Change {
+  return async (write, session, client) => {
+    const status = statusAfter(action);
+    // Someone else did the same to the same session while this change waited in a queue.
+    if (seenStart && session.status === status) return;
+    requireAllowed(write, session, action);
+
+    await write.tx
+      .update(appointments)
+      .set({ status, cancelledBy: action === 'cancel' ? write.actor : null })
+      .where(eq(appointments.id, session.id));
+    if (action === 'cancel') await tellCancelled(write, client, session);
+  };
+}
+
+export function move({ start, together }: AppointmentMove): Change {
+  return async (write, session, client) => {
+    const { tx, business, actor, now } = write;
+    const wanted = { id: session.id, start, durationMin: session.durationMin };
+    requireAllowed(write, session, 'reschedule');
+    if (start.getTime() === session.start.getTime())
+      throw conflict(t('schedule.errors.sameStart'), 'sameStart');
+    if (actor === 'client') {
+      if (start <= now) throw conflict(t('schedule.errors.past'), 'past');
+      if (!fitsWorkingHours(business, wanted))
+        throw conflict(t('schedule.errors.outsideHours'), 'outsideHours');
+    }
+    if (actor === 'client' || !together) await requireFree(write, wanted);
+
+    await tx
+      .update(appointments)
+      .set({
+        start,
+        status: statusAfter('reschedule'),
+        rescheduledFrom: session.rescheduledFrom ?? session.start,
+        ...(await priceMovedSession(write, session, start)),
+      })
+      .where(eq(appointments.id, session.id));
+    await tellRescheduled(write, client, session, start);
+  };
+}

@@ -1,0 +1,86 @@
+import { enrollments } from '@/drizzle/schema';
+import { monthOf, type Day } from '@shared/domain/calendar';
+import type { EnrollmentDates } from '@shared/domain/enrollment';
+import { horizonFrom, occurrencesBetween, pastOccurrences } from '@shared/domain/occurrences';
+import { endOf, overlap } from '@shared/domain/slots';
+import { t } from '@shared/i18n';
+import type { EnrollmentCreate } from '@shared/schemas/schedule';
+import type { BusinessWrite } from '../business-write';
+import { only } from '../db/rows';
+import { badInput } from '../errors';
+import { announceChange } from '../messages/announce';
+import { getBookableClient, getBookableService } from './bookable';
+import { busyBetween } from './clashes';
+import { getEnrollment, type EnrollmentView } from './enrollment-views';
+import { insertSessions, sessionsFor, type GeneratedSession, type Regenerated } from './generation';
+
+export interface SavedEnrollment extends EnrollmentView {
+  createdCount: number;
+  keptCount: number;
+  /** New sessions that share their time with another. They were created all the same. */
+  clashes: { appointmentId: string; start: Date; clientName: string }[];
+}
+
+function requireOrdered({ startDate, endDate }: EnrollmentDates): void {
+  if (endDate !== null && endDate < startDate) throw badInput(t('schedule.errors.endBeforeStart'), 'endDate');
+}
+
+function runsOn(today: Day, { endDate }: EnrollmentDates): boolean {
+  return endDate === null || endDate >= today;
+}
+
+async function findClashes(
+  { tx, business }: BusinessWrite,
+  added: GeneratedSession[],
+): Promise<SavedEnrollment['clashes']> {
+  const [first, last] = [added[0], added.at(-1)];
+  if (!first || !last) return [];
+  const busy = await busyBetween(tx, business, first.start, endOf(last));
+  return added.flatMap((session) => {
+    const other = busy.find((each) => each.id !== session.id && overlap(each, session));
+    return other ? [{ appointmentId: session.id, start: session.start, clientName: other.clientName }] : [];
+  });
+}
+
+async function report(
+  write: BusinessWrite,
+  id: string,
+  { added, keptCount }: Pick<Regenerated, 'added' | 'keptCount'>,
+): Promise<SavedEnrollment> {
+  const view = await getEnrollment(write.tx, write.business.id, id, write.today);
+  return { ...view, createdCount: added.length, keptCount, clashes: await findClashes(write, added) };
+}
+
+export async function enroll(write: BusinessWrite, input: EnrollmentCreate): Promise<SavedEnrollment> {
+  const { tx, business, now, today } = write;
+  const { clientId, serviceId, slots, startDate, endDate = null, billingType, amountCents } = input;
+  const client = await getBookableClient(write, clientId);
+  const service = await getBookableService(write, serviceId);
+  const dates = { startDate, endDate };
+  requireOrdered(dates);
+
+  const horizon = horizonFrom(today);
+  const enrollment = only(
+    await tx
+      .insert(enrollments)
+      .values({
+        businessId: business.id,
+        clientId,
+        serviceId,
+        slots,
+        ...dates,
+        terms: [{ fromMonth: monthOf(startDate), billingType, amountCents }],
+        active: runsOn(today, dates),
+        generatedThrough: horizon,
+        createdAt: now,
+      })
+      .returning(),
+  );
+  const added = sessionsFor(write, enrollment, service.durationMin, [
+    ...(input.includePast ? pastOccurrences(enrollment, today) : []),
+    ...occurrencesBetween(enrollment, today, horizon),
+  ]);
+  await insertSessions(write, added);
+  await announceChange(tx, [client.linkedUserId]);
+  return report(write, enrollment.id, { added, keptCount: 0 });
+}

@@ -1,0 +1,65 @@
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { businesses, clients, enrollments, services } from '@/drizzle/schema';
+import { addDays } from '@shared/domain/calendar';
+import { horizonFrom, occurrencesBetween } from '@shared/domain/occurrences';
+import { dayIn } from '@shared/domain/zone';
+import { lockBusiness, type BusinessWrite } from '../business-write';
+import { announceChange } from '../messages/announce';
+import type { Runtime } from '../runtime';
+import { insertSessions, sessionsFor } from './generation';
+
+/**
+ * Continues each active enrollment from the day after the last one generated, even if that day is past.
+ * No day is visited twice, so nothing that was moved or cancelled comes back.
+ */
+export async function topUpBusiness(write: BusinessWrite): Promise<void> {
+  const { tx, business, today } = write;
+  const horizon = horizonFrom(today);
+  const isBehind = and(
+    eq(enrollments.businessId, business.id),
+    eq(enrollments.active, true),
+    lt(enrollments.generatedThrough, horizon),
+  );
+  const behind = await tx
+    .select({ enrollment: enrollments, durationMin: services.durationMin, userId: clients.linkedUserId })
+    .from(enrollments)
+    .innerJoin(services, eq(services.id, enrollments.serviceId))
+    .innerJoin(clients, eq(clients.id, enrollments.clientId))
+    .where(isBehind);
+  if (behind.length === 0) return;
+
+  const sessions = behind.flatMap(({ enrollment, durationMin }) => {
+    const from = enrollment.generatedThrough ? addDays(enrollment.generatedThrough, 1) : today;
+    return sessionsFor(write, enrollment, durationMin, occurrencesBetween(enrollment, from, horizon));
+  });
+  await insertSessions(write, sessions);
+  await tx
+    .update(enrollments)
+    .set({ generatedThrough: horizon, active: sql`coalesce(${enrollments.endDate} >= ${today}::date, true)` })
+    .where(isBehind);
+  await announceChange(tx, [business.ownerUserId, ...behind.map(({ userId }) => userId)]);
+}
+
+/** One query when nothing is due; each business is due once a day, after its own midnight. */
+export async function topUpSchedules({ store: { db }, clock, log, stopping }: Runtime): Promise<void> {
+  const now = clock();
+  const furthestHorizon = horizonFrom(addDays(dayIn(now, 'UTC'), 1));
+  const candidates = await db
+    .select({
+      id: businesses.id,
+      timeZone: businesses.timeZone,
+      generatedThrough: sql<string>`min(${enrollments.generatedThrough})::text`,
+    })
+    .from(enrollments)
+    .innerJoin(businesses, eq(businesses.id, enrollments.businessId))
+    .where(and(eq(enrollments.active, true), lt(enrollments.generatedThrough, furthestHorizon)))
+    .groupBy(businesses.id);
+
+  for (const { id, timeZone, generatedThrough } of candidates) {
+    if (stopping.aborted) return;
+    if (generatedThrough >= horizonFrom(dayIn(now, timeZone))) continue;
+    await lockBusiness(db, id, now, topUpBusiness).catch((error: unknown) =>
+      log.error({ err: error, businessId: id }, 'Top-up failed'),
+    );
+  }
+}
