@@ -1,12 +1,10 @@
 import { safeFileName } from './file-name';
-import { privateFile } from './private-files';
+import { keepFile } from './private-files';
 import { openShareSheet } from './share-sheet';
-import type { TextFile } from './share-types';
+import type { SharedFile } from './share-types';
 
-export async function shareFile({ fileName, mimeType, text }: TextFile): Promise<void> {
-  const file = privateFile(safeFileName(fileName));
-  file.create({ overwrite: true });
-  // As bytes, so that a spreadsheet's byte order mark crosses to the native side intact.
-  file.write(new TextEncoder().encode(text));
-  await openShareSheet(file, mimeType);
+export async function shareFile(file: SharedFile): Promise<void> {
+  const bytes = 'bytes' in file ? file.bytes : new TextEncoder().encode(file.text);
+  const uri = keepFile(safeFileName(file.fileName), { bytes, mimeType: file.mimeType });
+  await openShareSheet(uri, file.mimeType);
 }

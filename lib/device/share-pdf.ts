@@ -14,5 +14,5 @@ export async function sharePdf({ html, fileName }: HtmlDocument): Promise<void> 
   const file = privateFile(safeFileName(fileName));
   if (file.exists) file.delete();
   new File(printed.uri).move(file);
-  await openShareSheet(file, 'application/pdf');
+  await openShareSheet(file.uri, 'application/pdf');
 }

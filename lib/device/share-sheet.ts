@@ -1,4 +1,3 @@
-import type { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 const OPENING_MS = 1_000;
@@ -7,10 +6,10 @@ const OPENING_MS = 1_000;
  * Settles once the system's sheet is open. Its own promise cannot be awaited to the end: on iOS it
  * stays pending when someone picks an app and then backs out.
  */
-export function openShareSheet(file: File, mimeType: string): Promise<void> {
+export function openShareSheet(uri: string, mimeType: string): Promise<void> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(resolve, OPENING_MS);
-    shareAsync(file.uri, { mimeType, dialogTitle: file.name })
+    shareAsync(uri, { mimeType })
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });

@@ -1,8 +1,6 @@
-export interface TextFile {
-  fileName: string;
-  mimeType: string;
-  text: string;
-}
+export type SharedFile = { fileName: string; mimeType: string } & (
+  { text: string } | { bytes: Uint8Array<ArrayBuffer> }
+);
 
 export interface HtmlDocument {
   /** With its `.pdf` ending. */
