@@ -13,6 +13,7 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 180_000,
+    expect: { poll: { timeout: 20_000 } },
     projects: [
       { extends: true, test: { name: 'logic', include: ['{shared,lib,scripts}/**/*.test.ts'] } },
       {
@@ -21,6 +22,14 @@ export default defineConfig({
           name: 'server',
           include: ['server/**/*.test.ts', 'tests/server/**/*.test.ts'],
           globalSetup: 'tests/support/database-template.ts',
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'browser',
+          include: ['tests/{browser,acceptance}/**/*.test.ts'],
+          globalSetup: 'tests/support/browser-setup.ts',
         },
       },
     ],

@@ -19,8 +19,9 @@ export interface ApiRequest extends Pick<WireRequest, 'method' | 'body' | 'binar
   onUploadProgress?: (sent: number) => void;
 }
 
-/** What a proxy answers when the server behind it is down. */
-const GATEWAY_FAILURES = [502, 503, 504];
+/** What a proxy answers when the server behind it is down. Our own failures are JSON. */
+const isGatewayFailure = ({ status, header }: WireAnswer): boolean =>
+  status >= 502 && !header('content-type')?.includes('json');
 
 export const bearer = (token: string | null): Record<string, string> =>
   token ? { authorization: `Bearer ${token}` } : {};
@@ -55,7 +56,7 @@ export async function exchange(settings: ApiSettings, request: ApiRequest): Prom
   signal?.removeEventListener('abort', abort);
 
   if (signal?.aborted) throw noAnswer();
-  const reached = answer !== undefined && !GATEWAY_FAILURES.includes(answer.status);
+  const reached = answer !== undefined && !isGatewayFailure(answer);
   settings.onReachable(reached);
   if (!reached) throw noAnswer(stop.signal.aborted ? 'timedOut' : 'noConnection');
   if (answer.status === 401 && token) settings.onUnauthorized(token);

@@ -49,8 +49,13 @@ export async function openCache(userId: string): Promise<void> {
   await refreshAll();
 }
 
-export async function clearCache(): Promise<void> {
+/** Empties the cache in memory and leaves the stored copy as it is. */
+export function closeCache(): void {
   stopStoring?.();
   queryClient.clear();
+}
+
+export async function clearCache(): Promise<void> {
+  closeCache();
   await AsyncStorage.removeItem(KEY);
 }

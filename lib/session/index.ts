@@ -24,6 +24,7 @@ export function onSignOut(handler: SignOutHandler): () => void {
 }
 
 async function begin({ token, userId }: SignIn): Promise<void> {
+  stopWatchingMe?.();
   const [chosenMode] = await Promise.all([loadMode(), openCache(userId)]);
   useSessionStore.setState({ status: 'loading', token, chosenMode, expired: false });
 
@@ -57,10 +58,13 @@ useSessionStore.subscribe(({ expired, token }) => {
 
 /** Picks up the stored sign-in, once. The app calls it at launch, and so does work in the background. */
 export function restoreSession(): Promise<void> {
+  const { status, token } = useSessionStore.getState();
+  if (!restoring && (status !== 'loading' || token)) return Promise.resolve();
   restoring ??= loadSignIn()
     // Android cannot decrypt the token after some changes to the screen lock.
     .catch(() => null)
-    .then((signIn) => (signIn ? begin(signIn) : useSessionStore.setState({ status: 'signedOut' })));
+    .then((signIn) => (signIn ? begin(signIn) : useSessionStore.setState({ status: 'signedOut' })))
+    .finally(() => (restoring = undefined));
   return restoring;
 }
 

@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useConnection } from '@/lib/api/connection';
+import { closeCache } from '@/lib/api/stored-cache';
+import { useSessionStore } from '@/lib/session';
+import { saveSignIn } from '@/lib/session/stored-sign-in';
+import { network } from './fake-network';
+import { secrets } from './fake-secure-store';
+
+const REAL_TIMERS = [
+  'hrtime',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'setImmediate',
+  'clearImmediate',
+  'setInterval',
+  'clearInterval',
+  'setTimeout',
+  'clearTimeout',
+];
+
+/** What a killed app loses: everything but the device's storage. */
+export function forgetMemory() {
+  closeCache();
+  for (const store of [useSessionStore, useConnection]) store.setState(store.getInitialState(), true);
+}
+
+export const storeSignIn = ({ token, user }) => saveSignIn({ token, userId: user.id });
+
+/**
+ * Call once at the top of a test file. Gives `startTestServer`'s helpers, filled in before the first test.
+ * The app and the server read one clock, and each test starts on a phone with empty storage.
+ */
+export function fakeBackend(options) {
+  const { startTestServer, DEFAULT_TIME, newPhone } = globalThis.requireOutsideJest('./server.ts');
+  const { Date: ServerDate } = globalThis.requireOutsideJest('node:vm').runInThisContext('globalThis');
+  const backend = { newPhone, setTime: (instant) => jest.setSystemTime(new Date(instant)) };
+  const startClock = () =>
+    jest.useFakeTimers({ now: new Date(DEFAULT_TIME), doNotFake: REAL_TIMERS, advanceTimers: true });
+
+  beforeAll(async () => {
+    startClock();
+    const server = await startTestServer({ ...options, clock: () => new ServerDate(Date.now()) });
+    Object.assign(backend, server, { setTime: backend.setTime });
+    network.serverUrl = server.url;
+  });
+  beforeEach(async () => {
+    startClock();
+    network.reset();
+    secrets.clear();
+    await AsyncStorage.clear();
+  });
+  afterEach(forgetMemory);
+  afterAll(async () => {
+    jest.useRealTimers();
+    await backend.close();
+  });
+  return backend;
+}

@@ -1,0 +1,91 @@
+import { request as httpRequest } from 'node:http';
+
+const BOUNDARY = 'fake-network-boundary';
+const listeners = new Set();
+
+/**
+ * The wire between the app and the real routes, which run in this process over an in-memory database.
+ * The API client on top of it is the app's own, so the fake holds no second copy of any rule.
+ */
+export const network = {
+  serverUrl: undefined,
+  connected: true,
+  /** Every request that the app tried to send. */
+  requests: [],
+  /** The bytes behind each `uri` that a test hands to an upload. */
+  files: new Map(),
+  /** `(request, deliver) => answer`. Throw to lose a request or its answer; deliver twice to repeat it. */
+  intercept: undefined,
+
+  cut: () => setConnected(false),
+  restore: () => setConnected(true),
+
+  reset() {
+    Object.assign(network, { connected: true, requests: [], intercept: undefined });
+    network.files.clear();
+  },
+};
+
+const netInfoState = () => ({
+  type: network.connected ? 'wifi' : 'none',
+  isConnected: network.connected,
+  isInternetReachable: network.connected,
+  details: null,
+});
+
+function setConnected(connected) {
+  network.connected = connected;
+  listeners.forEach((listener) => listener(netInfoState()));
+}
+
+/** Stands in for NetInfo, which also tells a new listener the current state. */
+export const fakeNetInfo = {
+  configure() {},
+  fetch: async () => netInfoState(),
+  addEventListener(listener) {
+    listeners.add(listener);
+    listener(netInfoState());
+    return () => listeners.delete(listener);
+  },
+};
+
+function multipart({ fields, file }) {
+  const part = (disposition) => `--${BOUNDARY}\r\nContent-Disposition: form-data; ${disposition}\r\n`;
+  return Buffer.concat([
+    ...fields.map(([name, value]) => Buffer.from(`${part(`name="${name}"`)}\r\n${value}\r\n`)),
+    Buffer.from(`${part(`name="file"; filename="${file.name}"`)}Content-Type: ${file.type}\r\n\r\n`),
+    Buffer.from(network.files.get(file.uri)),
+    Buffer.from(`\r\n--${BOUNDARY}--\r\n`),
+  ]);
+}
+
+function deliver({ method, url, headers, body, binary, onProgress }) {
+  const isUpload = typeof body === 'object';
+  const contentType = isUpload && { 'content-type': `multipart/form-data; boundary=${BOUNDARY}` };
+  const target = url.replace(/^https?:\/\/[^/]+/, network.serverUrl);
+  return new Promise((resolve, reject) => {
+    httpRequest(target, { method, headers: { ...headers, ...contentType }, agent: false }, (response) => {
+      if (isUpload) onProgress(1);
+      response.toArray().then((chunks) => {
+        const bytes = Buffer.concat(chunks);
+        resolve({
+          status: response.statusCode,
+          header: (name) => response.headers[name] ?? null,
+          body: binary ? new Uint8Array(bytes).buffer : bytes.toString(),
+        });
+      }, reject);
+    })
+      .on('error', reject)
+      .end(isUpload ? multipart(body) : body);
+  });
+}
+
+export function transport(request) {
+  network.requests.push(request);
+  return new Promise((resolve, reject) => {
+    if (!network.connected || !network.serverUrl) throw new Error('The network is cut');
+    request.signal.addEventListener('abort', () => reject(new Error('Aborted')));
+    const send = () => deliver(request);
+    Promise.resolve(network.intercept ? network.intercept(request, send) : send()).then(resolve, reject);
+  });
+}

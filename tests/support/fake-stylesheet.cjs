@@ -1,0 +1,2 @@
+// Metro compiles the stylesheet; under Jest, class names style nothing.
+module.exports = {};
