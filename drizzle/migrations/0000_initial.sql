@@ -153,8 +153,7 @@ CREATE TABLE "reminded_charges" (
 	"day" date NOT NULL,
 	"reminder_id" uuid NOT NULL,
 	"due_date" date NOT NULL,
-	"balance_cents" integer NOT NULL,
-	"withdrawn" boolean DEFAULT false NOT NULL,
+	"withdrawn_at" timestamp (3) with time zone,
 	CONSTRAINT "reminded_charges_charge_id_day_pk" PRIMARY KEY("charge_id","day")
 );
 --> statement-breakpoint

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { MODES } from '../../shared/domain/business';
 import { MESSAGE_KINDS, PLATFORMS } from '../../shared/domain/message';
 import { businessRef, signIns, userRef } from './accounts';
@@ -80,7 +80,7 @@ export const reminders = pgTable(
   ],
 );
 
-/** What each reminder said of each charge. The key lets a charge be in one reminder a day. */
+/** The charges that each reminder covered. The key lets a charge be in one reminder a day. */
 export const remindedCharges = pgTable(
   'reminded_charges',
   {
@@ -90,8 +90,7 @@ export const remindedCharges = pgTable(
       .notNull()
       .references(() => reminders.id, { onDelete: 'cascade' }),
     dueDate: day().notNull(),
-    balanceCents: integer().notNull(),
-    withdrawn: boolean().notNull().default(false),
+    withdrawnAt: instant(),
   },
   (table) => [primaryKey({ columns: [table.chargeId, table.day] }), index().on(table.reminderId)],
 );

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { messages } from '@/drizzle/schema';
 import type { Mode } from '@shared/domain/business';
 import type { MessageKind } from '@shared/domain/message';
@@ -6,6 +7,8 @@ import { insertMany } from '../db/rows';
 import { announceChange } from './announce';
 
 export interface Outgoing {
+  /** Only for a caller that refers to the message afterwards. */
+  id?: string;
   /** Null for a client who is not linked; nothing is stored for them. */
   userId: string | null;
   kind: MessageKind;
@@ -24,9 +27,20 @@ export async function sendMessages(
   outgoing: Outgoing[],
 ): Promise<void> {
   const rows = outgoing.flatMap(
-    ({ userId, chargeIds = [], appointmentId = null, clientId = null, ...text }) =>
+    ({ id = randomUUID(), userId, chargeIds = [], appointmentId = null, clientId = null, ...text }) =>
       userId
-        ? [{ ...text, userId, chargeIds, appointmentId, clientId, businessId: business.id, createdAt: now }]
+        ? [
+            {
+              ...text,
+              id,
+              userId,
+              chargeIds,
+              appointmentId,
+              clientId,
+              businessId: business.id,
+              createdAt: now,
+            },
+          ]
         : [],
   );
   await insertMany(tx, messages, rows);

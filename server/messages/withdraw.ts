@@ -29,7 +29,7 @@ function findUndelivered({ tx }: BusinessWrite, chargeIds: readonly string[]) {
       and(
         inArray(reminders.id, mentioning),
         isNull(messages.deliveredAt),
-        eq(remindedCharges.withdrawn, false),
+        isNull(remindedCharges.withdrawnAt),
       ),
     )
     .orderBy(charges.dueDate, charges.id);
@@ -40,34 +40,33 @@ function findUndelivered({ tx }: BusinessWrite, chargeIds: readonly string[]) {
  * should no longer be chased and is restated with today's balances; left with none, it is deleted.
  */
 export async function withdrawReminders(write: BusinessWrite, chargeIds: readonly string[]): Promise<void> {
-  const { tx, business, today } = write;
+  const { tx, business, now, today } = write;
   const rows = (await findUndelivered(write, chargeIds)).map(({ message, entry, charge, linkedUserId }) => {
     const stands =
       chargeAllows(charge, 'remind') &&
       !isPaused(charge, today) &&
       charge.dueDate === entry.dueDate &&
       linkedUserId === message.userId;
-    const balanceCents = stands ? balanceOf(charge) : entry.balanceCents;
-    return { message, month: charge.month, entry: { ...entry, balanceCents, withdrawn: !stands } };
+    return { message, entry, stands, charge: { ...charge, balanceCents: balanceOf(charge) } };
   });
   if (rows.length === 0) return;
 
   const emptied: string[] = [];
   const restated: { id: string; title: string; body: string; charge_ids: string[] }[] = [];
   for (const [id, covered] of groupBy(rows, (row) => row.message.id)) {
-    const owed = covered.flatMap(({ entry, month }) => (entry.withdrawn ? [] : [{ ...entry, month }]));
+    const owed = covered.filter((row) => row.stands).map((row) => row.charge);
     if (owed.length === 0) emptied.push(id);
     else {
       const text = reminderText(business.name, owed, today);
-      restated.push({ id, ...text, charge_ids: owed.map((entry) => entry.chargeId) });
+      restated.push({ id, ...text, charge_ids: owed.map((charge) => charge.id) });
     }
   }
 
   await insertMany(
     tx,
     remindedCharges,
-    rows.map((row) => row.entry),
-    sql`on conflict (charge_id, day) do update set balance_cents = excluded.balance_cents, withdrawn = excluded.withdrawn`,
+    rows.filter((row) => !row.stands).map((row) => ({ ...row.entry, withdrawnAt: now })),
+    sql`on conflict (charge_id, day) do update set withdrawn_at = excluded.withdrawn_at`,
   );
   await tx.delete(messages).where(isAnyOf(messages.id, emptied));
   await tx.execute(sql`

@@ -9,6 +9,9 @@ export interface OwedCharge {
   balanceCents: number;
 }
 
+/** Reminder texts a business may send in one of its days, and the server in any 24 hours. */
+export const SMS_DAILY_CAPS = { business: 50, server: 1_000 } as const;
+
 const SMS_NAME_LENGTH = 30;
 
 function describe(

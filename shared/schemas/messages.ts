@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { LIMITS } from '../domain/limits';
+import { PLATFORMS } from '../domain/message';
+import * as fields from './fields';
+
+const messageIds = z.array(fields.id).max(LIMITS.batchSize);
+
+export const pageOnly = z.object(fields.paging).default({});
+
+export const messagesAcknowledge = z.object({ ids: messageIds });
+
+/** Without `ids`, every message. */
+export const messagesRead = z.object({ ids: messageIds.optional() });
+
+export const deviceRegister = z.object({ installationId: fields.line(200), platform: z.enum(PLATFORMS) });
+
+export const byCharge = z.object({ chargeId: fields.id });
+
+/** `until` is the last day of the pause; null resumes. */
+export const remindersPause = byCharge.extend({
+  until: fields.day.nullable(),
+  commandId: fields.commandId.optional(),
+});
