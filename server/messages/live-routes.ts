@@ -1,3 +1,4 @@
+import { clearInterval, setInterval } from 'node:timers';
 import { Router, type Response } from 'express';
 import { signIns } from '@/drizzle/schema';
 import { LIVE_HEARTBEAT_MS } from '@shared/domain/message';

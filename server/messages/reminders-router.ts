@@ -1,3 +1,19 @@
-import { router } from '../trpc';
+import { byCharge, pageOnly } from '@shared/schemas/messages';
+import { ownerProcedure, router } from '../trpc';
+import { listFollowUps } from './follow-up';
+import { remindNow } from './remind-now';
+import { reminderHistory, reminderStateOf } from './reminder-state';
 
-export const remindersRouter = router({});
+export const remindersRouter = router({
+  ofCharge: ownerProcedure.input(byCharge).query(async ({ ctx, input }) => {
+    const scope = { tx: ctx.db, business: ctx.business, now: ctx.now };
+    const { channel, nextDays, sendNowRefusal } = await reminderStateOf(
+      scope,
+      input.chargeId,
+      ctx.runtime.sms.hasGateway,
+    );
+    return { channel, nextDays, sendNowRefusal, history: await reminderHistory(scope, input.chargeId) };
+  }),
+  sendNow: ownerProcedure.input(byCharge).mutation(({ ctx, input }) => remindNow(ctx, input.chargeId)),
+  followUp: ownerProcedure.input(pageOnly).query(({ ctx, input }) => listFollowUps(ctx, input)),
+});
