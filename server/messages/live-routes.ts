@@ -1,4 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
 import { Router, type Response } from 'express';
 import { signIns } from '@/drizzle/schema';
 import { LIVE_HEARTBEAT_MS } from '@shared/domain/message';
@@ -57,7 +56,7 @@ export async function liveRoutes(runtime: Runtime): Promise<Router> {
   await store.listen(CHANGES_CHANNEL, (userId) =>
     send(userId ? [...(streamsByUser.get(userId) ?? [])] : everyStream(), CHANGE),
   );
-  const heartbeat = setInterval(() => send(everyStream(), HEARTBEAT), LIVE_HEARTBEAT_MS).unref();
+  const heartbeat = setInterval(() => send(everyStream(), HEARTBEAT), LIVE_HEARTBEAT_MS);
   stopping.addEventListener('abort', () => {
     clearInterval(heartbeat);
     for (const stream of everyStream()) stream.response.end();
