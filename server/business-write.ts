@@ -68,7 +68,7 @@ export function writeBusiness<Result>(
     if (command?.id) {
       await tx
         .insert(commands)
-        .values({ userId: user.id, id: command.id, name: command.name, answer: { value }, createdAt: now });
+        .values({ userId: user.id, id: command.id, businessId, name: command.name, answer: { value }, createdAt: now });
     }
     await announceChange(tx, [business.ownerUserId, user.id]);
     return value;

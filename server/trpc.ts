@@ -1,4 +1,5 @@
 import { initTRPC } from '@trpc/server';
+import { getHTTPStatusCodeFromError } from '@trpc/server/http';
 import { asOwner, type Owner } from './accounts/ownership';
 import { writeBusiness, type BusinessWrite } from './business-write';
 import { asRefusal } from './errors';
@@ -24,8 +25,10 @@ const trpc = initTRPC.context<Context>().create({
   // No stack trace in any answer.
   isDev: false,
   errorFormatter({ shape, error }) {
-    const { message, details } = asRefusal(error);
-    return { ...shape, message, data: { ...shape.data, ...details } };
+    const refusal = asRefusal(error);
+    const { code, message, details } = refusal;
+    const httpStatus = getHTTPStatusCodeFromError(refusal);
+    return { ...shape, message, data: { ...shape.data, code, httpStatus, ...details } };
   },
 });
 

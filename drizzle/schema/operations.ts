@@ -1,5 +1,5 @@
 import { index, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { userRef } from './accounts';
+import { businessRef, userRef } from './accounts';
 import { instant } from './columns';
 
 /** Secrets made at first start and shared by every server on this database. */
@@ -14,9 +14,10 @@ export const commands = pgTable(
   {
     userId: userRef().notNull(),
     id: text().notNull(),
+    businessId: businessRef(),
     name: text().notNull(),
     answer: json().$type<{ value: unknown }>().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.id] }), index().on(table.createdAt)],
+  (table) => [primaryKey({ columns: [table.userId, table.id] }), index().on(table.createdAt), index().on(table.businessId)],
 );

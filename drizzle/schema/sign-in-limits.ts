@@ -7,3 +7,11 @@ export const rateLimits = pgTable('rate_limits', {
   points: integer().notNull(),
   expire: instant(),
 });
+
+/** A number's latest sign-in code. Number and code are kept only as keyed hashes. */
+export const signInCodes = pgTable('sign_in_codes', {
+  phoneHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  tries: integer().notNull(),
+  expiresAt: instant().notNull(),
+});

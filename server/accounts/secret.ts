@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHmac, randomBytes } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { secrets } from '@/drizzle/schema';
 import { only } from '../db/rows';
@@ -13,4 +13,9 @@ export async function loadSecret(db: Database): Promise<Uint8Array> {
     .values({ name: NAME, value: randomBytes(32).toString('hex') })
     .onConflictDoNothing();
   return Buffer.from(only(await db.select().from(secrets).where(eq(secrets.name, NAME))).value, 'hex');
+}
+
+/** For values that are matched but never read back: phone numbers, addresses and codes. */
+export function keyedHash(secret: Uint8Array, ...parts: string[]): string {
+  return createHmac('sha256', secret).update(JSON.stringify(parts)).digest('base64url');
 }

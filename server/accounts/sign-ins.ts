@@ -4,6 +4,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { clients, signIns, users, type User } from '@/drizzle/schema';
 import { only } from '../db/rows';
 import { signedOut } from '../errors';
+import { announceChange } from '../messages/announce';
 import type { Caller, Runtime } from '../runtime';
 
 export const SIGN_IN_LIFETIME_MS = 180 * 86_400_000;
@@ -60,4 +61,10 @@ export async function authenticate(runtime: Runtime, authorization: string | und
     await db.update(signIns).set({ lastUsedAt: now }).where(eq(signIns.tokenHash, tokenHash));
   }
   return { runtime, db, now, user: signIn.user, tokenHash };
+}
+
+/** The token stops working on every server, and the sign-in's devices go with it. */
+export async function endSignIn({ db, user, tokenHash }: Caller): Promise<void> {
+  await db.delete(signIns).where(eq(signIns.tokenHash, tokenHash));
+  await announceChange(db, [user.id]);
 }

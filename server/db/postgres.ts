@@ -1,27 +1,50 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client, Pool } from 'pg';
+import { Pool, type ClientConfig, type PoolClient } from 'pg';
 import * as schema from '@/drizzle/schema';
-import { migrationsFolder } from './migrations';
-import type { Store } from './store';
+import { migrate } from './migrations';
+import { openListener } from './postgres-listener';
+import type { Database, Store } from './store';
 
+const POOL_SIZE = 10;
+
+const drizzleOver = (client: Pool | PoolClient): Database => drizzle({ client, schema, casing: 'snake_case' });
+
+/** A migrated PostgreSQL. Connections that break are replaced, so service resumes when the database does. */
 export async function openPostgres(connectionString: string): Promise<Store> {
-  const pool = new Pool({ connectionString });
-  const db = drizzle({ client: pool, schema, casing: 'snake_case' });
-  await migrate(db, { migrationsFolder });
-
-  const listener = new Client({ connectionString });
-  await listener.connect();
-  return {
-    db,
-    async listen(channel, onNotice) {
-      listener.on('notification', (notice) => {
-        if (notice.channel === channel) onNotice(notice.payload ?? '');
-      });
-      await listener.query(`listen ${listener.escapeIdentifier(channel)}`);
-    },
-    async close() {
-      await Promise.all([listener.end(), pool.end()]);
-    },
+  const connection: ClientConfig = {
+    connectionString,
+    application_name: 'mescerto',
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A server that vanishes in mid-transaction must not keep a business locked.
+    idle_in_transaction_session_timeout: 60_000,
   };
+  const pool = new Pool({ ...connection, max: POOL_SIZE });
+  // The query that a broken connection interrupts reports it. Unheard, these events would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  const db = drizzleOver(pool);
+  const sessions = new WeakMap<PoolClient, Database>();
+  // Drizzle never returns a connection whose BEGIN failed, so each outage would shrink the pool for good.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const session = sessions.get(client) ?? drizzleOver(client);
+    sessions.set(client, session);
+    return session.transaction(work, config).finally(() => client.release());
+  };
+
+  try {
+    await db.transaction((tx) => migrate(tx));
+    const listener = await openListener(connection);
+    return {
+      db,
+      listen: listener.listen,
+      close: async () => void (await Promise.all([listener.close(), pool.end()])),
+    };
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
 }

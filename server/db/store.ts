@@ -6,7 +6,10 @@ export type Database = PgDatabase<PgQueryResultHKT, typeof schema>;
 
 export interface Store {
   db: Database;
-  /** Hears `pg_notify` from every server on this database, once its transaction commits. */
+  /**
+   * Hears `pg_notify` from every server on this database, once its transaction commits.
+   * An empty payload says that the connection was lost and notices may have been missed.
+   */
   listen(channel: string, onNotice: (payload: string) => void): Promise<void>;
   close(): Promise<void>;
 }

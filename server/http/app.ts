@@ -1,41 +1,70 @@
+import { join } from 'node:path';
 import { createExpressMiddleware } from '@trpc/server/adapters/express';
-import { getHTTPStatusCodeFromError } from '@trpc/server/http';
-import express, { type ErrorRequestHandler, type Express } from 'express';
+import compression from 'compression';
+import { sql } from 'drizzle-orm';
+import express, { type Express, type Request, type Response } from 'express';
 import { accountRoutes } from '../accounts/account-routes';
+import { signInRoutes } from '../accounts/sign-in-routes';
 import { authenticate } from '../accounts/sign-ins';
 import { billingRoutes } from '../billing/billing-routes';
-import { asRefusal } from '../errors';
 import { liveRoutes } from '../messages/live-routes';
+import { packageRoot } from '../package-root';
 import { receiptRoutes } from '../receipts/receipt-routes';
 import { appRouter } from '../router';
 import type { Runtime } from '../runtime';
 import { createContext } from '../trpc';
+import { answerFailure, logFailure, noSuchAddress } from './failures';
+import { securityHeaders } from './security-headers';
+import { webApp } from './web-app';
 
-export async function createApp(runtime: Runtime): Promise<Express> {
-  const report = (error: unknown): void => {
-    if (asRefusal(error).code === 'INTERNAL_SERVER_ERROR')
-      runtime.log.error({ err: error }, 'Request failed');
-  };
-  const answerError: ErrorRequestHandler = (error, _request, response, _next) => {
-    report(error);
-    const refusal = asRefusal(error);
-    response
-      .status(getHTTPStatusCodeFromError(refusal))
-      .json({ message: refusal.message, ...refusal.details });
-  };
+/** Every other path belongs to the web app. */
+const API_PATHS = ['/account', '/auth', '/charges', '/health', '/live', '/receipts', '/trpc'];
 
+/** A kilobyte for each draft of the largest bulk issue. */
+export const MAX_BODY_BYTES = 5 * 1024 * 1024;
+export const MAX_BATCH_CALLS = 50;
+
+export interface HttpOptions {
+  /** How many proxies stand in front. With none, X-Forwarded-For is ignored. */
+  trustedProxies?: number;
+  webRoot?: string;
+}
+
+/** Compression would hold back the events of a stream. */
+const worthCompressing = (request: Request, response: Response): boolean =>
+  !request.path.startsWith('/live') && compression.filter(request, response);
+
+export async function createApp(
+  runtime: Runtime,
+  { trustedProxies = 0, webRoot = join(packageRoot, 'dist/web') }: HttpOptions = {},
+): Promise<Express> {
   const app = express();
-  app.get('/health', (_request, response) => void response.json({ ok: true }));
+  app.set('trust proxy', trustedProxies);
+  app.use(securityHeaders, compression({ filter: worthCompressing }));
+  app.use(API_PATHS, (_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+
+  app.get('/health', async (_request, response) => {
+    await runtime.store.db.execute(sql`select 1`);
+    response.json({ ok: true });
+  });
+  app.use(signInRoutes(runtime));
   app.use(
     '/trpc',
     createExpressMiddleware({
       router: appRouter,
+      maxBodySize: MAX_BODY_BYTES,
+      maxBatchSize: MAX_BATCH_CALLS,
       createContext: ({ req }) => createContext(() => authenticate(runtime, req.headers.authorization)),
-      onError: ({ error }) => report(error),
+      onError: ({ error, path }) => logFailure(runtime.log, error, path),
     }),
   );
-  app.use(express.json({ limit: '1mb' }));
+  app.use(express.json({ limit: MAX_BODY_BYTES }));
   app.use(accountRoutes(runtime), billingRoutes(runtime), receiptRoutes(runtime), await liveRoutes(runtime));
-  app.use(answerError);
+  app.use(API_PATHS, noSuchAddress);
+
+  app.use(webApp(webRoot), noSuchAddress, answerFailure(runtime.log));
   return app;
 }

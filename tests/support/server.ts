@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { pino } from 'pino';
 import { loadSecret } from '@/server/accounts/secret';
 import { startSignIn } from '@/server/accounts/sign-ins';
 import { createApp } from '@/server/http/app';
 import { runDueJobs } from '@/server/jobs/due-jobs';
+import { createLog } from '@/server/log';
 import { apiUser } from './api-user';
 import { openTestStore } from './database';
 
@@ -16,7 +16,7 @@ let phones = 0;
 export const newPhone = () => `+55119${70_000_000 + ++phones}`;
 
 /** The real routes and routers in this process, over a throwaway database, with a clock that tests set. */
-export async function startTestServer({ store: sharedStore, smsGateway = false, clock } = {}) {
+export async function startTestServer({ store: sharedStore, smsGateway = false, clock, log, ...http } = {}) {
   const store = sharedStore ?? (await openTestStore());
   const texts = [];
   const stop = new AbortController();
@@ -25,11 +25,11 @@ export async function startTestServer({ store: sharedStore, smsGateway = false, 
     store,
     clock: clock ?? (() => time),
     sms: { hasGateway: smsGateway, send: async (sms) => void texts.push(sms) },
-    log: pino({ level: 'warn' }),
+    log: log ?? createLog({ level: 'warn' }),
     secret: await loadSecret(store.db),
     stopping: stop.signal,
   };
-  const listener = (await createApp(runtime)).listen(0, '127.0.0.1');
+  const listener = (await createApp(runtime, http)).listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const url = `http://127.0.0.1:${listener.address().port}`;
 

@@ -6,4 +6,9 @@ export const operations = {
   badRequest: 'O servidor não entendeu este pedido. Atualize o app e tente de novo.',
   badCursor: 'Esta página da lista não existe mais. Recarregue a lista.',
   commandReused: 'Este pedido repete o identificador de outro. Tente de novo.',
+  tooLarge: 'Este pedido é grande demais. Divida-o em partes menores.',
+  tooFast: 'Muitos pedidos em pouco tempo. Espere um minuto e tente de novo.',
+  diskFull: 'O servidor está sem espaço em disco e não salvou esta alteração. Avise quem cuida dele.',
+  databaseDown: 'O servidor perdeu a conexão com o banco de dados. Tente de novo em instantes.',
+  noSuchAddress: 'Este endereço não existe no servidor.',
 } as const;

@@ -1,1 +1,13 @@
-export const signIn = {} as const;
+export const signIn = {
+  // Accents limit one SMS to 70 characters.
+  sms: 'Mês Certo: seu código é {{code}}. Vale por 5 minutos. Não compartilhe.',
+  smsFailed: 'Não conseguimos enviar o SMS agora. Tente de novo em instantes.',
+  wrongCode_one: 'Código incorreto. Resta {{count}} tentativa.',
+  wrongCode_other: 'Código incorreto. Restam {{count}} tentativas.',
+  lastTryUsed: 'Código incorreto, e as tentativas acabaram. Peça um novo código.',
+  deadCode: 'Este código não vale mais. Peça um novo código.',
+  waitSeconds_one: 'Acabamos de enviar um código. Espere {{count}} segundo para pedir outro.',
+  waitSeconds_other: 'Acabamos de enviar um código. Espere {{count}} segundos para pedir outro.',
+  waitMinutes_one: 'Muitos códigos foram pedidos. Tente de novo em {{count}} minuto.',
+  waitMinutes_other: 'Muitos códigos foram pedidos. Tente de novo em {{count}} minutos.',
+} as const;

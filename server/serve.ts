@@ -1,0 +1,50 @@
+import { loadSecret } from './accounts/secret';
+import type { Config } from './config';
+import { openStore } from './db/open-store';
+import { OperatorError } from './errors';
+import { createApp } from './http/app';
+import { listen } from './http/listen';
+import { DUE_JOBS, runDueJobs } from './jobs/due-jobs';
+import { embeddedUpkeep } from './jobs/embedded-upkeep';
+import { repeatJobs } from './jobs/timer';
+import { createLog } from './log';
+import { createSmsSender, type SmsSender } from './messages/sms-sender';
+import type { Runtime } from './runtime';
+
+function smsSenderFor({ sms }: Config): SmsSender {
+  try {
+    return createSmsSender(sms);
+  } catch (error) {
+    throw new OperatorError((error as Error).message);
+  }
+}
+
+/** Serves the API, the web app and the jobs until `stopping` aborts, then finishes what is under way. */
+export async function serve(config: Config, { stopping }: { stopping: AbortSignal; demo: boolean }): Promise<void> {
+  const stopped = new Promise((resolve) => stopping.addEventListener('abort', resolve));
+  const sms = smsSenderFor(config);
+  console.log(config.databaseUrl ? 'Connecting to PostgreSQL…' : `Opening the database in ${config.dataDir}…`);
+  const store = await openStore(config);
+  try {
+    const runtime: Runtime = {
+      store,
+      clock: () => new Date(),
+      sms,
+      log: createLog(),
+      secret: await loadSecret(store.db),
+      stopping,
+    };
+    const app = await createApp(runtime, config);
+    await runDueJobs(runtime);
+    const listener = await listen(app, config);
+    const stopJobs = repeatJobs(runtime, { ...DUE_JOBS, ...(!config.databaseUrl && embeddedUpkeep()) });
+
+    if (!sms.hasGateway) console.log('No SMS is sent: sign-in codes are printed here.');
+    console.log(`Mês Certo is ready at ${listener.url}`);
+
+    await stopped;
+    await Promise.all([listener.drain(), stopJobs()]);
+  } finally {
+    await store.close();
+  }
+}
