@@ -172,6 +172,7 @@ CREATE TABLE "reminders" (
 CREATE TABLE "commands" (
 	"user_id" uuid NOT NULL,
 	"id" text NOT NULL,
+	"business_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"answer" json NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -250,6 +251,13 @@ CREATE TABLE "rate_limits" (
 	"expire" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"phone_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "businesses" ADD CONSTRAINT "businesses_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -275,6 +283,7 @@ ALTER TABLE "reminders" ADD CONSTRAINT "reminders_business_id_businesses_id_fk" 
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_client_id_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."clients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commands" ADD CONSTRAINT "commands_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commands" ADD CONSTRAINT "commands_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipt_charges" ADD CONSTRAINT "receipt_charges_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipt_charges" ADD CONSTRAINT "receipt_charges_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipt_files" ADD CONSTRAINT "receipt_files_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -312,6 +321,7 @@ CREATE INDEX "reminders_client_id_day_index" ON "reminders" USING btree ("client
 CREATE INDEX "reminders_message_id_index" ON "reminders" USING btree ("message_id");--> statement-breakpoint
 CREATE INDEX "reminders_texted_index" ON "reminders" USING btree ("sms_at") WHERE "reminders"."sms_at" is not null;--> statement-breakpoint
 CREATE INDEX "commands_created_at_index" ON "commands" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "commands_business_id_index" ON "commands" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "receipt_charges_charge_id_index" ON "receipt_charges" USING btree ("charge_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "receipt_charges_one_pending" ON "receipt_charges" USING btree ("charge_id") WHERE "receipt_charges"."decision" is null;--> statement-breakpoint
 CREATE INDEX "receipts_business_id_file_hash_sequence_index" ON "receipts" USING btree ("business_id","file_hash","sequence");--> statement-breakpoint

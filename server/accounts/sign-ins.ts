@@ -1,8 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, isNull } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
-import { clients, signIns, users, type User } from '@/drizzle/schema';
-import { only } from '../db/rows';
+import { signIns, users, type User } from '@/drizzle/schema';
+import { claimPhone } from '../clients/linking';
 import { signedOut } from '../errors';
 import { announceChange } from '../messages/announce';
 import type { Caller, Runtime } from '../runtime';
@@ -18,17 +18,7 @@ export async function startSignIn(runtime: Runtime, phone: string): Promise<{ to
   const now = runtime.clock();
   const tokenId = randomBytes(32).toString('base64url');
   const user = await runtime.store.db.transaction(async (tx) => {
-    const account = only(
-      await tx
-        .insert(users)
-        .values({ phone, createdAt: now })
-        .onConflictDoUpdate({ target: users.phone, set: { phone } })
-        .returning(),
-    );
-    await tx
-      .update(clients)
-      .set({ linkedUserId: account.id })
-      .where(and(eq(clients.phone, phone), isNull(clients.linkedUserId), isNull(clients.disownedAt)));
+    const account = await claimPhone(tx, phone, now);
     await tx.insert(signIns).values({ tokenHash: hashOf(tokenId), userId: account.id, lastUsedAt: now });
     return account;
   });

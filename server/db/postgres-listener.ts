@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { clearTimeout, setTimeout } from 'node:timers';
 import { Client, escapeIdentifier, type ClientConfig } from 'pg';
 import type { Store } from './store';
 
@@ -11,7 +12,8 @@ export async function openListener(connection: ClientConfig): Promise<Pick<Store
   let retry: NodeJS.Timeout | undefined;
   let closed = false;
 
-  const subscribe = (channel: string): Promise<unknown> => client.query(`listen ${escapeIdentifier(channel)}`);
+  const subscribe = (channel: string): Promise<unknown> =>
+    client.query(`listen ${escapeIdentifier(channel)}`);
 
   async function connect(): Promise<void> {
     client = new Client(connection);
