@@ -1,5 +1,4 @@
 import { EventEmitter } from 'node:events';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { Client, escapeIdentifier, type ClientConfig } from 'pg';
 import type { Store } from './store';
 
@@ -9,7 +8,7 @@ const RECONNECT_DELAY_MS = 1_000;
 export async function openListener(connection: ClientConfig): Promise<Pick<Store, 'listen' | 'close'>> {
   const notices = new EventEmitter();
   let client: Client;
-  let retry: NodeJS.Timeout | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
 
   const subscribe = (channel: string): Promise<unknown> =>
@@ -21,7 +20,7 @@ export async function openListener(connection: ClientConfig): Promise<Pick<Store
     // Every failure, of a connection or of an attempt at one, is followed by `end`.
     client.on('error', () => {});
     client.once('end', () => {
-      if (!closed) retry = setTimeout(() => connect().catch(() => client.end()), RECONNECT_DELAY_MS).unref();
+      if (!closed) retry = setTimeout(() => connect().catch(() => client.end()), RECONNECT_DELAY_MS);
     });
     await client.connect();
     for (const channel of notices.eventNames()) {
@@ -30,16 +29,18 @@ export async function openListener(connection: ClientConfig): Promise<Pick<Store
     }
   }
 
-  await connect();
+  async function close(): Promise<void> {
+    closed = true;
+    clearTimeout(retry);
+    await client.end();
+  }
+
+  await connect().catch((error: unknown) => close().then(() => Promise.reject(error)));
   return {
     async listen(channel, onNotice) {
       notices.on(channel, onNotice);
       await subscribe(channel);
     },
-    async close() {
-      closed = true;
-      clearTimeout(retry);
-      await client.end();
-    },
+    close,
   };
 }
