@@ -5,6 +5,7 @@ import type { ClientChange, NewClient } from '@shared/schemas/clients';
 import type { BusinessWrite } from '../business-write';
 import { insertMany, isAnyOf, only } from '../db/rows';
 import { announceChange } from '../messages/announce';
+import { endClientSchedule } from '../schedule/ending';
 import { clientView, isClientOf, type ClientView } from './client-list';
 import { accountsByPhone, unlinkClient } from './linking';
 import { getClient } from './lookup';
@@ -59,6 +60,8 @@ export async function updateClient(
   { id, ...change }: ClientChange,
 ): Promise<ClientView> {
   const client = await getClient(write.tx, write.business.id, id);
+  if (change.archived && !client.archived) await endClientSchedule(write, id);
+
   // A form sends the phone even when it is untouched, which must not undo "Não sou eu".
   const link =
     change.phone && change.phone !== client.phone && (await moveToPhone(write, client, change.phone));

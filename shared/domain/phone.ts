@@ -10,7 +10,12 @@ export interface Phone {
   ninthDigitAdded: boolean;
 }
 
-const MAX_TYPED_LENGTH = 40;
+const MAX_TYPED_LENGTH = 60;
+const ANY_CARRIER = /0\W*xx/i;
+// Words before or after the number, as in "Tel: …", "wa.me/…" or "… (mãe)".
+const LABEL = /^[^\d+]*[a-z]{2}[^\d+]*|[\s(]\D*[a-zà-ú]{2}\D*$/gi;
+// "98765-432" is a mobile cut short, not an eight-digit number from before the ninth digit.
+const LAST_DIGIT_MISSING = /\d{4}\D+\d{3}$/;
 // A trunk zero, with or without the two digits of a long-distance carrier.
 const TRUNK_PREFIX = /^0(?:\d\d)?(?=[1-9]{2}\d{8,9}$)/;
 
@@ -36,24 +41,35 @@ function readBrazilian(digits: string): Parsed<Phone> {
   return e164 ? { value: { e164, mobile: true, ninthDigitAdded } } : { error: t('input.phone.invalid') };
 }
 
+function readDialled(text: string): Parsed<Phone> {
+  const dialled = text.replace(/[^\d+]/g, '');
+  const digits = dialled.replace(/\+/g, '').replace(/^00/, '');
+  // 55 is also an area code, so only the length tells a country code typed without its plus.
+  if (!/^(\+|00|550?\d{10,11}$)/.test(dialled)) return readBrazilian(digits);
+
+  // From Brazil, 00 is followed by two digits for the carrier and only then by the country code.
+  const readings = dialled.startsWith('00') ? [digits, digits.slice(2)] : [digits];
+  for (const international of readings) {
+    if (international.startsWith('55')) return readBrazilian(international.slice(2));
+    const e164 = asMobile(`+${international}`);
+    if (e164) return { value: { e164, mobile: true, ninthDigitAdded: false } };
+  }
+  return { error: t('input.phone.invalid') };
+}
+
 /** Reads a number as typed, dialled or pasted. Brazilian landlines and any country's mobiles pass. */
 export function parsePhone(typed: string): Parsed<Phone> {
-  const text = stripInvisible(typed).trim();
-  if (!text) return { error: t('input.phone.empty') };
-  if (text.length > MAX_TYPED_LENGTH || /[a-wyz]/i.test(text)) return { error: t('input.phone.invalid') };
+  const pasted = stripInvisible(typed).trim();
+  if (!pasted) return { error: t('input.phone.empty') };
+  if (pasted.length > MAX_TYPED_LENGTH) return { error: t('input.phone.invalid') };
 
-  const dialled = text.replace(/[^\d+]/g, '').replace(/^00/, '+');
-  const digits = dialled.replace(/\+/g, '');
-  // 55 is also an area code, so only the length tells a country code typed without its plus.
-  const international = dialled.startsWith('+') || /^55\d{10,11}$/.test(digits);
-  if (!international) return readBrazilian(digits);
-  if (digits.startsWith('55')) return readBrazilian(digits.slice(2));
-
-  const e164 = asMobile(`+${digits}`);
-  if (e164) return { value: { e164, mobile: true, ninthDigitAdded: false } };
-  // 00, a long-distance carrier, then the country code.
-  if (/^\D*00/.test(text) && /^\d\d55\d{10,11}$/.test(digits)) return readBrazilian(digits.slice(4));
-  return { error: t('input.phone.invalid') };
+  const text = pasted.normalize('NFKC').replace(ANY_CARRIER, '0').replace(LABEL, '');
+  // A letter among the digits is a typo, and dropping it could leave someone else's number.
+  if (/[a-z]/i.test(text)) return { error: t('input.phone.invalid') };
+  const parsed = readDialled(text);
+  return parsed.value?.ninthDigitAdded && LAST_DIGIT_MISSING.test(text)
+    ? { error: t('input.phone.invalid') }
+    : parsed;
 }
 
 /** For sign-in, where the number must receive an SMS. */
