@@ -37,7 +37,6 @@ export const receipts = pgTable(
     pixFingerprint: text(),
     /** When a server last took it to read. */
     readingClaimedAt: instant(),
-    readingAttempts: integer().notNull().default(0),
   },
   (table) => [
     index().on(table.businessId, table.fileHash, table.sequence),

@@ -1,3 +1,7 @@
 import type { Job } from '../runtime';
+import { requestReading } from './reader';
 
-export const receiptJobs: Record<string, Job> = {};
+export const receiptJobs: Record<string, Job> = {
+  // Uploads wake the reader by themselves. This picks up what a dead server had claimed.
+  resumeReading: ({ store }) => requestReading(store.db),
+};

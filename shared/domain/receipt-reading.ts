@@ -7,3 +7,15 @@ export interface ReceiptReading {
   endToEndId: string | null;
   scheduled: boolean | null;
 }
+
+export const NOTHING_READ: ReceiptReading = {
+  amountCents: null,
+  paidOn: null,
+  endToEndId: null,
+  scheduled: null,
+};
+
+/** Equal for two readings of one Pix id: it ignores case and merges 0/O, 1/l/I and 5/S, which OCR confuses. */
+export function pixFingerprint(endToEndId: string): string {
+  return endToEndId.toUpperCase().replace(/O/g, '0').replace(/[IL]/g, '1').replace(/S/g, '5');
+}
