@@ -208,8 +208,7 @@ CREATE TABLE "receipts" (
 	"file_hash" text,
 	"reading" jsonb,
 	"pix_fingerprint" text,
-	"reading_claimed_at" timestamp (3) with time zone,
-	"reading_attempts" integer DEFAULT 0 NOT NULL
+	"reading_claimed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "appointments" (

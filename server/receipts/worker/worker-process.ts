@@ -1,11 +1,12 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { join } from 'node:path';
+import { clearTimeout, setTimeout } from 'node:timers';
 import { packageRoot } from '../../package-root';
 import type { TaskAnswer, TaskRequest, Tasks } from './tasks';
 
 const ENTRY = import.meta.url.endsWith('.ts')
-  ? { file: 'server/receipts/worker/main.ts', execArgv: ['--import', 'tsx'] }
-  : { file: 'dist/receipt-worker.mjs', execArgv: [] };
+  ? { file: 'server/receipts/worker/receipt.worker.ts', execArgv: ['--import', 'tsx'] }
+  : { file: 'dist/receipt.worker.mjs', execArgv: [] };
 
 /** The task went past its time or memory limit, and its process was ended. */
 export class WorkerOverrun extends Error {}
