@@ -1,6 +1,5 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { join } from 'node:path';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { packageRoot } from '../../package-root';
 import type { TaskAnswer, TaskRequest, Tasks } from './tasks';
 
@@ -23,7 +22,7 @@ export interface WorkerLimits {
 export class WorkerProcess {
   private child: ChildProcess | undefined;
   private line: Promise<unknown> = Promise.resolve();
-  private idleTimer: NodeJS.Timeout | undefined;
+  private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly stopping: AbortSignal,
@@ -60,7 +59,7 @@ export class WorkerProcess {
       throw new Error(answer.failure);
     } finally {
       clearTimeout(deadline);
-      this.idleTimer = setTimeout(() => this.end(), this.limits.idleMs ?? 30_000).unref();
+      if (this.child) this.idleTimer = setTimeout(() => this.end(), this.limits.idleMs ?? 30_000);
     }
   }
 
@@ -96,6 +95,7 @@ export class WorkerProcess {
   }
 
   private end(): void {
+    clearTimeout(this.idleTimer);
     this.child?.kill('SIGKILL');
     this.child = undefined;
   }
