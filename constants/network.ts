@@ -9,3 +9,10 @@ export const FRESH_FOR_MS = 30_000;
 
 /** Android cannot read back an AsyncStorage row of 2 MB. */
 export const MAX_CACHE_BYTES = 1_900_000;
+
+export const SAVE_FOR_OFFLINE = {
+  /** How long the screens must have been idle. */
+  quietMs: 1_500,
+  /** The rest after a download, as a multiple of its duration, so a large business or a slow line is spared. */
+  restFactor: 10,
+};

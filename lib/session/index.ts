@@ -4,6 +4,8 @@ import { api, queryClient } from '../api';
 import { ME_KEY } from '../api/query-client';
 import { clearCache, openCache } from '../api/stored-cache';
 import { clearPrivateFiles } from '../device/private-files';
+import { closeOutbox, openOutbox } from '../outbox/outbox-store';
+import { endOnServer } from './ended-sign-ins';
 import { currentToken, useSessionStore } from './session-store';
 import { forgetSignIn, loadMode, loadSignIn, saveMode, saveSignIn, type SignIn } from './stored-sign-in';
 
@@ -25,7 +27,7 @@ export function onSignOut(handler: SignOutHandler): () => void {
 
 async function begin({ token, userId }: SignIn): Promise<void> {
   stopWatchingMe?.();
-  const [chosenMode] = await Promise.all([loadMode(), openCache(userId)]);
+  const [chosenMode] = await Promise.all([loadMode(), openCache(userId), openOutbox(userId)]);
   useSessionStore.setState({ status: 'loading', token, chosenMode, expired: false });
 
   const observer = new QueryObserver(queryClient, {
@@ -47,6 +49,7 @@ function end(reason: SignOutReason): Promise<void> {
   ending = Promise.allSettled([
     forgetSignIn(),
     clearCache(),
+    closeOutbox({ keep: reason === 'expired' }),
     ...[...signOutHandlers].map(async (handler) => handler(reason)),
   ]).then(() => undefined);
   return ending;
@@ -79,7 +82,7 @@ export async function signIn(phone: string, code: string): Promise<void> {
 export async function signOut(): Promise<void> {
   const token = currentToken();
   await end('signedOut');
-  if (token) await api.signOut(token).catch(() => undefined);
+  await endOnServer(token);
 }
 
 export async function deleteAccount(): Promise<void> {

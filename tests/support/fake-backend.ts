@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useConnection } from '@/lib/api/connection';
 import { closeCache } from '@/lib/api/stored-cache';
+import { useOutbox } from '@/lib/outbox';
 import { useSessionStore } from '@/lib/session';
 import { saveSignIn } from '@/lib/session/stored-sign-in';
 import { network } from './fake-network';
@@ -24,7 +25,8 @@ const REAL_TIMERS = [
 /** What a killed app loses: everything but the device's storage. */
 export function forgetMemory() {
   closeCache();
-  for (const store of [useSessionStore, useConnection]) store.setState(store.getInitialState(), true);
+  for (const store of [useSessionStore, useConnection, useOutbox])
+    store.setState(store.getInitialState(), true);
 }
 
 export const storeSignIn = ({ token, user }) => saveSignIn({ token, userId: user.id });

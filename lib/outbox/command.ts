@@ -1,0 +1,89 @@
+import type { AppointmentStatus } from '@shared/domain/appointment-state';
+import type { Month } from '@shared/domain/calendar';
+import type { ChargeStatus } from '@shared/domain/charge-state';
+import { t } from '@shared/i18n';
+import type { RouterInputs } from '../api';
+
+/** The part of a charge that a decision changes or that the totals depend on. */
+export interface ChargeFacts {
+  id: string;
+  month: Month;
+  version: number;
+  status: ChargeStatus;
+  amountCents: number;
+  paidCents: number;
+  balanceCents: number;
+  paidAt: string | null;
+  rejectReason: string | null;
+  voidedAt: string | null;
+}
+
+export interface ChargeEffect {
+  before: ChargeFacts;
+  after: ChargeFacts;
+}
+
+/** A session as the command leaves it, which later sessions take their previous note from. */
+export interface SessionFacts {
+  clientId: string;
+  serviceId: string;
+  start: string;
+  status: AppointmentStatus;
+  note?: string;
+}
+
+type Call<Router extends keyof RouterInputs, Name extends keyof RouterInputs[Router] & string> = {
+  [Each in Name]: { procedure: `${Router}.${Each}`; input: Omit<RouterInputs[Router][Each], 'commandId'> };
+}[Name];
+
+export type AppointmentCommand = Call<'appointments', 'change' | 'setNote'> & { session: SessionFacts };
+
+export type ChargeCommand = { procedure: `charges.${string}`; input: object } & { effects: ChargeEffect[] };
+
+/** `label` names the change to the user if it is refused. */
+export type Command = (AppointmentCommand | ChargeCommand) & { label: string };
+
+/**
+ * A command as it is stored on the device. Unsent entries outlive app updates, so a release that changes
+ * this shape, or the input of a queued procedure, must raise the format and still read the older ones.
+ */
+export type Entry = Command & {
+  format: typeof ENTRY_FORMAT;
+  /** The `commandId` that makes a repeat harmless. */
+  id: string;
+  order: number;
+  /** It left the device at least once, so the server may have applied it. */
+  tried: boolean;
+  /** The server failed on it, and it will be tried again. */
+  failure?: string;
+  /** The server refused it. It stays until the user dismisses it. */
+  refusal?: string;
+};
+
+export const ENTRY_FORMAT = 1;
+
+export const isUnsent = (entry: Entry): boolean => entry.refusal === undefined;
+
+export const effectsOf = (command: Command): ChargeEffect[] => ('effects' in command ? command.effects : []);
+
+function shareACharge(one: Command, other: Command): boolean {
+  const ids = new Set(effectsOf(one).map(({ before }) => before.id));
+  return effectsOf(other).some(({ before }) => ids.has(before.id));
+}
+
+/**
+ * The later decisions on the same charges, as refused. They count on the version that `gone` would have
+ * made, and someone else's change may have made that version instead, so they must not be sent without it.
+ */
+export function dependentsOf(gone: Entry, entries: Entry[]): Entry[] {
+  const chain = [gone];
+  for (const entry of entries) {
+    if (entry.order > gone.order && isUnsent(entry) && chain.some((earlier) => shareACharge(earlier, entry)))
+      chain.push({ ...entry, refusal: t('offline.dependedOnRefused') });
+  }
+  return chain.slice(1);
+}
+
+export function noteIn(command: Command): string | undefined {
+  return command.procedure === 'appointments.setNote' ? command.input.note : undefined;
+}
