@@ -1,5 +1,5 @@
 import { t } from '@shared/i18n';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { PDFDocumentProxy } from 'unpdf/pdfjs';
 import type { PdfViewProps } from './viewer-props';
 
@@ -58,8 +58,6 @@ function PdfPage({
 
 export function PdfView({ uri, label, zoom, onLoad, onError }: PdfViewProps): ReactElement {
   const [pdf, setPdf] = useState<PDFDocumentProxy>();
-  const loaded = useEffectEvent(onLoad);
-  const failed = useEffectEvent(onError);
 
   useEffect(() => {
     let closed = false;
@@ -74,15 +72,15 @@ export function PdfView({ uri, label, zoom, onLoad, onError }: PdfViewProps): Re
         (opened) => {
           if (closed) return;
           setPdf(opened);
-          loaded(opened.numPages);
+          onLoad(opened.numPages);
         },
-        (error: Error) => closed || failed(error.name === 'PasswordException' ? 'password' : 'unreadable'),
+        (error: Error) => closed || onError(error.name === 'PasswordException' ? 'password' : 'unreadable'),
       );
     return () => {
       closed = true;
       opening.then((task) => task.destroy()).catch(() => {});
     };
-  }, [uri]);
+  }, [uri, onLoad, onError]);
 
   return (
     <div

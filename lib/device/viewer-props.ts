@@ -16,6 +16,7 @@ export interface PdfViewProps {
   label: string;
   /** 1 fits the pages' width. */
   zoom: number;
+  /** Both callbacks must keep their identity between renders. */
   onLoad: (pageCount: number) => void;
   onError: (cause: 'password' | 'unreadable') => void;
 }

@@ -1,0 +1,69 @@
+// Stands in for expo-file-system, and refuses what its native side refuses.
+import { network } from './fake-network';
+
+/** File contents by URI. Uploads read from the same map. */
+export const disk = network.files;
+const folders = new Set();
+
+const join = (parts) =>
+  parts.map((part, index) => part.uri ?? (index ? encodeURI(part) : part)).reduce((base, name) => `${base.replace(/\/$/, '')}/${name}`);
+
+export class File {
+  constructor(...parts) {
+    this.uri = join(parts);
+  }
+  get exists() {
+    return disk.has(this.uri);
+  }
+  get size() {
+    return disk.get(this.uri)?.length ?? 0;
+  }
+  async bytes() {
+    if (!this.exists) throw new Error('No such file');
+    return new Uint8Array(disk.get(this.uri));
+  }
+  create({ overwrite } = {}) {
+    if (this.exists && !overwrite) throw new Error('The file already exists');
+    if (!folders.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error('No such folder');
+    disk.set(this.uri, Buffer.alloc(0));
+  }
+  write(content) {
+    disk.set(this.uri, Buffer.from(content));
+  }
+  delete() {
+    if (!disk.delete(this.uri)) throw new Error('No such file');
+  }
+  move(destination) {
+    if (destination.exists) throw new Error('The destination already exists');
+    disk.set(destination.uri, disk.get(this.uri));
+    this.delete();
+    this.uri = destination.uri;
+  }
+}
+
+export class Directory {
+  constructor(...parts) {
+    this.uri = join(parts);
+  }
+  get exists() {
+    return folders.has(this.uri) || [...disk.keys()].some((uri) => uri.startsWith(`${this.uri}/`));
+  }
+  create({ idempotent } = {}) {
+    if (this.exists && !idempotent) throw new Error('The folder already exists');
+    folders.add(this.uri);
+  }
+  delete() {
+    if (!this.exists) throw new Error('No such folder');
+    folders.delete(this.uri);
+    for (const uri of disk.keys()) if (uri.startsWith(`${this.uri}/`)) disk.delete(uri);
+  }
+}
+
+export const Paths = { cache: new Directory('file:///cache/') };
+
+/** Leaves a file in the cache, as a native library would, and gives its URI. */
+export function cached(path, bytes) {
+  const file = new File(Paths.cache, path);
+  file.write(bytes);
+  return file.uri;
+}
