@@ -14,6 +14,6 @@ export interface FileContent {
 
 export type FileSource = 'camera' | 'gallery' | 'file';
 
-export type Picked = { file: LocalFile; name: string | null } | 'cancelled' | 'denied';
+export type Picked = LocalFile | 'cancelled' | 'denied';
 
 export type ImageType = 'image/jpeg' | 'image/png';

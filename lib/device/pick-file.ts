@@ -6,12 +6,12 @@ import { phoneFile } from './phone-file';
 export async function pickFile(source: FileSource): Promise<Picked> {
   if (source === 'file') {
     const [document] = (await getDocumentAsync({ type: ['application/pdf', 'image/*'] })).assets ?? [];
-    return document ? { file: phoneFile(document.uri), name: document.name } : 'cancelled';
+    return document ? phoneFile(document.uri) : 'cancelled';
   }
 
   // The gallery is the system's own picker, which hands over one photo and needs no permission.
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const [photo] = (await launch({ mediaTypes: ['images'], quality: 1 })).assets ?? [];
-  return photo ? { file: phoneFile(photo.uri), name: null } : 'cancelled';
+  return photo ? phoneFile(photo.uri) : 'cancelled';
 }

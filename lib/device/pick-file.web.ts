@@ -13,7 +13,7 @@ export function pickFile(source: FileSource): Promise<Picked> {
     const finish = (): void => {
       const file = input.files?.[0];
       input.remove();
-      resolve(file ? { file: browserFile(file), name: file.name } : 'cancelled');
+      resolve(file ? browserFile(file) : 'cancelled');
     };
     input.addEventListener('change', finish);
     input.addEventListener('cancel', finish);

@@ -39,9 +39,12 @@ describe('picking', () => {
   it('hands a photo over as a part that React Native can stream', async () => {
     const uri = cached('ImagePicker/photo.jpg', Buffer.alloc(30));
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true, status: 'granted' });
-    ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: false, assets: [{ uri, width: 3, height: 4 }] });
+    ImagePicker.launchCameraAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri, width: 3, height: 4 }],
+    });
 
-    const { file } = await pickFile('camera');
+    const file = await pickFile('camera');
     expect(file.size).toBe(30);
     expect(file.formPart('a.jpg', 'image/jpeg')).toEqual({ uri, name: 'a.jpg', type: 'image/jpeg' });
   });
@@ -56,7 +59,10 @@ describe('picking', () => {
 
 describe('preparing', () => {
   it('sends a sideways photo upright, at 1600 px and without its metadata', async () => {
-    const photo = await picture({ width: 1800, height: 1200 }).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+    const photo = await picture({ width: 1800, height: 1200 })
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer();
     const metadata = await metadataOf(await prepare(photo));
     expect(metadata).toMatchObject({ format: 'jpeg', width: 1067, height: 1600 });
     expect(metadata.exif).toBeUndefined();
@@ -82,16 +88,22 @@ describe('preparing', () => {
 
   it('names the format that the phone could not convert', async () => {
     const webp = await picture().webp().toBuffer();
-    expect((await prepare(webp.subarray(0, 40))).error).toMatch(/celular não conseguiu converter a imagem WEBP/);
+    expect((await prepare(webp.subarray(0, 40))).error).toMatch(
+      /celular não conseguiu converter a imagem WEBP/,
+    );
     expect(unreleased.size).toBe(0);
   });
 
   it.each([
     ['an empty file', async () => Buffer.alloc(0), /vazio/],
-    ['a renamed text', async () => Buffer.from('não sou uma foto'), /formato/],
+    ['a renamed text', async () => Buffer.from('não sou uma foto'), /tipo de arquivo/],
     ['half a photo', async () => (await jpegFile()).subarray(0, -300), /incompleto/],
     ['a PDF past the limit', async () => Buffer.concat([await pdfFile()], LIMITS.receiptBytes + 1), /10 MB/],
-    ['120 megapixels', async () => (await pngFile()).fill(Buffer.from([0, 0, 0x2b, 0]), 16, 24), /megapixels/],
+    [
+      '120 megapixels',
+      async () => (await pngFile()).fill(Buffer.from([0, 0, 0x2b, 0]), 16, 24),
+      /megapixels/,
+    ],
   ])('refuses %s', async (_, make, cause) => {
     expect((await prepare(await make())).error).toMatch(cause);
   });

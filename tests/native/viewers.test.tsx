@@ -15,9 +15,11 @@ const placed = (x, y, scale) => ({ transform: [{ translateX: x }, { translateY: 
 const gesture = (id, events) => act(async () => fireGestureHandler(getByGestureTestId(id), events));
 
 describe('zooming an image', () => {
-  beforeEach(() => {
+  beforeEach(async () => {
     render(<Zoomable />);
     fireEvent(content(), 'layout', { nativeEvent: { layout: { width: 400, height: 800 } } });
+    // The gesture handler takes its new callbacks a tick after each render.
+    await act(() => new Promise(setImmediate));
   });
 
   it('follows a pinch around the fingers', async () => {
@@ -41,7 +43,9 @@ describe('zooming an image', () => {
 
 it("reports a PDF's pages, and tells a password from other failures", () => {
   const [onLoad, onError] = [jest.fn(), jest.fn()];
-  render(<PdfView uri="file:///cache/a.pdf" label="Comprovante" zoom={1} onLoad={onLoad} onError={onError} />);
+  render(
+    <PdfView uri="file:///cache/a.pdf" label="Comprovante" zoom={1} onLoad={onLoad} onError={onError} />,
+  );
   const pdf = screen.UNSAFE_getByType('Pdf');
 
   fireEvent(pdf, 'loadComplete', 4, '/cache/a.pdf', { width: 595, height: 842 });

@@ -1,0 +1,49 @@
+import { t } from '../i18n';
+import { spreadPayment } from './charge-state';
+import { formatDecimal, formatMoney, parseAmount, parsePositiveAmount, sumCents } from './money';
+
+/** What the professional has typed for one receipt: the total, and each charge's part of it. */
+export interface ReceivedAmounts {
+  total: string;
+  shares: string[];
+}
+
+export interface CheckedAmounts {
+  /** One amount a charge, present only when nothing is wrong. */
+  cents?: number[];
+  totalError?: string;
+  shareErrors: (string | undefined)[];
+}
+
+const sum = (amounts: readonly number[]): number => sumCents(amounts, (cents) => cents);
+
+/** Balances are always given oldest first. */
+export function expectedAmounts(balances: readonly number[]): ReceivedAmounts {
+  return { total: formatDecimal(sum(balances)), shares: balances.map(formatDecimal) };
+}
+
+export function withTotal(balances: readonly number[], total: string): ReceivedAmounts {
+  return { total, shares: spreadPayment(parseAmount(total).value ?? 0, balances).map(formatDecimal) };
+}
+
+export function withShare(amounts: ReceivedAmounts, index: number, share: string): ReceivedAmounts {
+  const shares = amounts.shares.map((typed, at) => (at === index ? share : typed));
+  return { total: formatDecimal(sumCents(shares, (typed) => parseAmount(typed).value ?? 0)), shares };
+}
+
+const aboveBalance = (cents: number, balance: number): string | undefined =>
+  cents > balance ? t('receipts.review.aboveBalance', { balance: formatMoney(balance) }) : undefined;
+
+export function checkAmounts(amounts: ReceivedAmounts, balances: readonly number[]): CheckedAmounts {
+  const shares = amounts.shares.map(parseAmount);
+  const shareErrors = shares.map(
+    (share, index) => share.error ?? aboveBalance(share.value ?? 0, balances[index] ?? 0),
+  );
+  if (shareErrors.some(Boolean)) return { shareErrors };
+
+  const total = parsePositiveAmount(amounts.total);
+  const totalError = total.error ?? aboveBalance(total.value ?? 0, sum(balances));
+  return totalError
+    ? { totalError, shareErrors }
+    : { cents: shares.map((share) => share.value ?? 0), shareErrors };
+}
