@@ -1,9 +1,11 @@
+import type { FetchStatus } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { asApiError, type ApiError } from '@/lib/api';
 
 interface OwnQuery {
   dataUpdatedAt: number;
   error: unknown;
+  fetchStatus: FetchStatus;
   isFetching: boolean;
   refetch: () => Promise<unknown>;
 }
@@ -13,6 +15,7 @@ export interface Loaded<Data> {
   data: Data | undefined;
   error: ApiError | null;
   isPending: boolean;
+  fetchStatus: FetchStatus;
   isFetching: boolean;
   refetch: () => Promise<unknown>;
 }
@@ -30,6 +33,7 @@ export function useLoaded<Data>(own: OwnQuery, found: Data | undefined): Loaded<
     data,
     error,
     isPending: data === undefined && !error,
+    fetchStatus: own.fetchStatus,
     isFetching: own.isFetching,
     refetch: own.refetch,
   };
