@@ -92,6 +92,7 @@ CREATE TABLE "charge_events" (
 	"actor" text NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	"detail" jsonb NOT NULL,
+	"command_id" text,
 	"undo" jsonb
 );
 --> statement-breakpoint
@@ -101,7 +102,7 @@ CREATE TABLE "charge_lines" (
 	"position" integer NOT NULL,
 	"kind" text NOT NULL,
 	"description" text NOT NULL,
-	"amount_cents" integer NOT NULL,
+	"amount_cents" bigint NOT NULL,
 	"month" text NOT NULL,
 	"enrollment_id" uuid,
 	"appointment_id" uuid
@@ -300,11 +301,13 @@ CREATE UNIQUE INDEX "charges_one_live_per_month" ON "charges" USING btree ("clie
 CREATE INDEX "charges_business_id_month_index" ON "charges" USING btree ("business_id","month");--> statement-breakpoint
 CREATE INDEX "charges_client_id_month_index" ON "charges" USING btree ("client_id","month");--> statement-breakpoint
 CREATE INDEX "charges_unpaid_index" ON "charges" USING btree ("business_id","month") WHERE ("charges"."voided_at" is null and "charges"."status" <> 'paid');--> statement-breakpoint
+CREATE INDEX "charges_remindable_index" ON "charges" USING btree ("due_date") WHERE "charges"."voided_at" is null and "charges"."status" in ('open', 'rejected') and "charges"."reminders_sent" < 3;--> statement-breakpoint
 CREATE INDEX "clients_business_id_folded_name_id_index" ON "clients" USING btree ("business_id","folded_name","id");--> statement-breakpoint
 CREATE INDEX "clients_phone_index" ON "clients" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "clients_linked_user_id_index" ON "clients" USING btree ("linked_user_id");--> statement-breakpoint
 CREATE INDEX "services_business_id_index" ON "services" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "charge_events_charge_id_index" ON "charge_events" USING btree ("charge_id");--> statement-breakpoint
+CREATE INDEX "charge_events_command_id_index" ON "charge_events" USING btree ("command_id");--> statement-breakpoint
 CREATE INDEX "charge_lines_charge_id_index" ON "charge_lines" USING btree ("charge_id");--> statement-breakpoint
 CREATE INDEX "charge_lines_appointment_id_index" ON "charge_lines" USING btree ("appointment_id");--> statement-breakpoint
 CREATE INDEX "charge_lines_enrollment_id_index" ON "charge_lines" USING btree ("enrollment_id");--> statement-breakpoint

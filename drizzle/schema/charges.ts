@@ -41,6 +41,11 @@ export const charges = pgTable(
     index().on(table.businessId, table.month),
     index().on(table.clientId, table.month),
     index('charges_unpaid_index').on(table.businessId, table.month).where(isUnpaid(table)),
+    index('charges_remindable_index')
+      .on(table.dueDate)
+      .where(
+        sql`${table.voidedAt} is null and ${table.status} in ('open', 'rejected') and ${table.remindersSent} < 3`,
+      ),
     check('charges_amount_check', sql`${table.amountCents} between 1 and 100000000`),
     check('charges_paid_check', sql`${table.paidCents} between 0 and ${table.amountCents}`),
     check(

@@ -3,6 +3,7 @@ import { MODES } from '../../shared/domain/business';
 import type { Month } from '../../shared/domain/calendar';
 import type { ChargeEventDetail } from '../../shared/domain/charge-event';
 import { CHARGE_LINE_KINDS, type ChargeStatus } from '../../shared/domain/charge-state';
+import type { FeeOutcome } from '../../shared/domain/draft';
 import { businessRef } from './accounts';
 import { chargeRef } from './charges';
 import { day, instant, primaryId } from './columns';
@@ -17,7 +18,8 @@ export const chargeLines = pgTable(
     position: integer().notNull(),
     kind: text({ enum: CHARGE_LINE_KINDS }).notNull(),
     description: text().notNull(),
-    amountCents: integer().notNull(),
+    /** An adjustment can offset many lines, so it may exceed any one price. */
+    amountCents: bigint({ mode: 'number' }).notNull(),
     /** The month that the fee or session belongs to, which a carried line keeps. */
     month: text().notNull(),
     enrollmentId: uuid().references(() => enrollments.id, { onDelete: 'set null' }),
@@ -44,7 +46,6 @@ export const payments = pgTable(
 
 /** What "undo" puts back. */
 export interface UndoPoint {
-  commandId: string;
   status: ChargeStatus;
   rejectReason: string | null;
   receiptId: string | null;
@@ -60,9 +61,11 @@ export const chargeEvents = pgTable(
     actor: text({ enum: MODES }).notNull(),
     at: instant().notNull(),
     detail: jsonb().$type<ChargeEventDetail>().notNull(),
+    /** Both are set on a decision that can be undone. */
+    commandId: text(),
     undo: jsonb().$type<UndoPoint>(),
   },
-  (table) => [index().on(table.chargeId)],
+  (table) => [index().on(table.chargeId), index().on(table.commandId)],
 );
 
 /** Every month in which a business has issued a charge. */
@@ -77,15 +80,12 @@ export const billingMonths = pgTable(
   (table) => [primaryKey({ columns: [table.businessId, table.month] })],
 );
 
-/** `skipped` is an unticked fee: still billable in its own month, never carried. */
-export type FeeOutcome = 'billed' | 'waived' | 'skipped';
-
 /** What became of each monthly fee. One row an enrollment, so drafts never read old charges. */
 export const feeLedgers = pgTable('fee_ledgers', {
   enrollmentId: uuid()
     .primaryKey()
     .references(() => enrollments.id, { onDelete: 'cascade' }),
-  outcomes: jsonb().$type<Record<Month, FeeOutcome>>().notNull(),
+  outcomes: jsonb().$type<Partial<Record<Month, FeeOutcome | null>>>().notNull(),
 });
 
 export type ChargeLine = typeof chargeLines.$inferSelect;

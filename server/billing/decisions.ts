@@ -1,0 +1,174 @@
+import { and, desc, eq, isNull } from 'drizzle-orm';
+import { chargeEvents, charges, payments, receiptCharges, type Payment } from '@/drizzle/schema';
+import type { Day } from '@shared/domain/calendar';
+import { balanceOf, statusAfterPayment, statusAfterRevert } from '@shared/domain/charge-state';
+import { formatMoney } from '@shared/domain/money';
+import { t } from '@shared/i18n';
+import type { BusinessWrite } from '../business-write';
+import { insertMany, only } from '../db/rows';
+import { badInput, conflict, notFound } from '../errors';
+import { changeCharges, decideReceipts, type ChargeChange } from './change-charges';
+import { assertClientRemains } from './charge-guards';
+import { loadCharges, type LoadedCharge } from './charge-view';
+import { tellClients } from './tell-clients';
+
+/** Records what was received for each charge: its balance by default, and zero only reopens it. */
+export async function recordPayments(
+  write: BusinessWrite,
+  received: { charge: LoadedCharge; amountCents?: number }[],
+  { commandId, paidOn = write.today }: { commandId?: string; paidOn?: Day },
+): Promise<LoadedCharge[]> {
+  if (paidOn > write.today) throw badInput(t('charges.error.futurePayment'), 'paidOn');
+  const shares = received.map(({ charge, amountCents = balanceOf(charge) }) => {
+    if (amountCents <= balanceOf(charge)) return { charge, amountCents };
+    throw conflict(
+      t('charges.error.aboveBalance', { balance: formatMoney(balanceOf(charge)) }),
+      'aboveBalance',
+    );
+  });
+  const paying = shares.filter((share) => share.amountCents > 0);
+  if (paying.length === 0) throw badInput(t('input.amount.zero'), 'amountCents');
+
+  await insertMany(
+    write.tx,
+    payments,
+    paying.map(({ charge, amountCents }) => ({
+      chargeId: charge.id,
+      chargeVersion: charge.version + 1,
+      amountCents,
+      paidOn,
+      receiptId: charge.pendingReceipt?.id ?? null,
+      createdAt: write.now,
+    })),
+  );
+  await decideReceipts(
+    write,
+    paying.map((share) => share.charge),
+    'approved',
+  );
+  await decideReceipts(
+    write,
+    shares.filter((share) => share.amountCents === 0).map((share) => share.charge),
+    'unused',
+  );
+
+  const changed = await changeCharges(
+    write,
+    shares.map(({ charge, amountCents }): ChargeChange => {
+      const status = statusAfterPayment(charge, amountCents);
+      const withReceipt = charge.pendingReceipt !== null;
+      return {
+        charge,
+        set: {
+          status,
+          paidCents: charge.paidCents + amountCents,
+          paidAt: status === 'paid' ? write.now : null,
+          rejectReason: null,
+        },
+        events: [
+          amountCents > 0 ? { kind: 'paid', amountCents, paidOn, withReceipt } : { kind: 'receiptUnused' },
+        ],
+        undoableAs: commandId,
+      };
+    }),
+  );
+  const paidIds = new Set(paying.map((share) => share.charge.id));
+  await tellClients(write, changed, ({ id, status }) => {
+    if (!paidIds.has(id)) return 'changed';
+    return status === 'paid' ? 'paid' : 'partlyPaid';
+  });
+  return changed;
+}
+
+export async function rejectReceipts(
+  write: BusinessWrite,
+  rejected: { charge: LoadedCharge }[],
+  { commandId, reason }: { commandId?: string; reason: string },
+): Promise<LoadedCharge[]> {
+  await decideReceipts(
+    write,
+    rejected.map(({ charge }) => charge),
+    'rejected',
+  );
+  const changed = await changeCharges(
+    write,
+    rejected.map(({ charge }) => ({
+      charge,
+      set: { status: 'rejected', rejectReason: reason },
+      events: [{ kind: 'rejected', reason }],
+      undoableAs: commandId,
+    })),
+  );
+  await tellClients(write, changed, () => 'rejected');
+  return changed;
+}
+
+async function latestPayment({ tx }: BusinessWrite, chargeId: string): Promise<Payment> {
+  return only(
+    await tx
+      .select()
+      .from(payments)
+      .where(and(eq(payments.chargeId, chargeId), isNull(payments.revertedAt)))
+      .orderBy(desc(payments.chargeVersion))
+      .limit(1),
+  );
+}
+
+async function takeBackLatestPayment(write: BusinessWrite, chargeId: string): Promise<number> {
+  const payment = await latestPayment(write, chargeId);
+  await write.tx.update(payments).set({ revertedAt: write.now }).where(eq(payments.id, payment.id));
+  return payment.amountCents;
+}
+
+export async function revertPayment(write: BusinessWrite, charge: LoadedCharge): Promise<LoadedCharge> {
+  assertClientRemains(charge);
+  const amountCents = await takeBackLatestPayment(write, charge.id);
+  const changed = await changeCharges(write, [
+    {
+      charge,
+      set: {
+        status: statusAfterRevert(charge),
+        paidCents: charge.paidCents - amountCents,
+        paidAt: null,
+        rejectReason: null,
+      },
+      events: [{ kind: 'reverted', amountCents }],
+    },
+  ]);
+  await tellClients(write, changed, () => 'changed');
+  return only(changed);
+}
+
+/** Puts charges back as they were before a payment or rejection, provided nothing has happened since. */
+export async function undoDecision(write: BusinessWrite, commandId: string): Promise<LoadedCharge[]> {
+  const { tx, business } = write;
+  const decided = await tx
+    .select({ event: chargeEvents })
+    .from(chargeEvents)
+    .innerJoin(charges, eq(charges.id, chargeEvents.chargeId))
+    .where(and(eq(chargeEvents.commandId, commandId), eq(charges.businessId, business.id)));
+  if (decided.length === 0) throw notFound();
+
+  const eventOf = new Map(decided.map(({ event }) => [event.chargeId, event]));
+  const changes: ChargeChange[] = [];
+  for (const charge of await loadCharges(tx, business.id, [...eventOf.keys()])) {
+    const event = eventOf.get(charge.id);
+    if (!event?.undo || event.chargeVersion !== charge.version) {
+      throw conflict(t('charges.error.tooLateToUndo'), 'chargeChanged');
+    }
+    assertClientRemains(charge);
+    const { status, rejectReason, receiptId } = event.undo;
+    const takenBack = event.detail.kind === 'paid' ? await takeBackLatestPayment(write, charge.id) : 0;
+    if (receiptId) {
+      await tx
+        .update(receiptCharges)
+        .set({ decision: null })
+        .where(and(eq(receiptCharges.receiptId, receiptId), eq(receiptCharges.chargeId, charge.id)));
+    }
+    const set = { status, rejectReason, paidCents: charge.paidCents - takenBack, paidAt: null };
+    changes.push({ charge, set, events: [{ kind: 'undone' }] });
+  }
+  const changed = await changeCharges(write, changes);
+  await tellClients(write, changed, ({ status }) => (status === 'underReview' ? 'backInReview' : 'changed'));
+  return changed;
+}

@@ -1,0 +1,195 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import type { z } from 'zod';
+import { billingMonths, chargeLines, charges } from '@/drizzle/schema';
+import type { Day, Month } from '@shared/domain/calendar';
+import { formatMonth } from '@shared/domain/date-format';
+import type { Draft } from '@shared/domain/draft';
+import type { DraftLine } from '@shared/domain/draft-lines';
+import { formatMoney, MAX_AMOUNT_CENTS, sumCents } from '@shared/domain/money';
+import { t } from '@shared/i18n';
+import type { bulkIssue, chargeCreate, DraftChoice, draftWaive } from '@shared/schemas/charges';
+import type { BusinessWrite } from '../business-write';
+import { getClient } from '../clients/lookup';
+import { insertMany, only } from '../db/rows';
+import { badInput, conflict, found, type Refusal } from '../errors';
+import { recordEvents } from './change-charges';
+import { loadCharges, type LoadedCharge } from './charge-view';
+import { fingerprintOf, loadDrafts } from './load-drafts';
+import { recountSessions, setFeeOutcomes, waiveForGood } from './settlement';
+import { tellClients } from './tell-clients';
+
+/** A draft with the user's choices applied. */
+interface Order {
+  id: string;
+  clientId: string;
+  amountCents: number;
+  dueDate: Day;
+  lines: DraftLine[];
+  adjustmentName: string;
+}
+
+const previewChanged = (): Refusal => conflict(t('charges.error.previewChanged'), 'previewChanged');
+
+function pickLines(lines: DraftLine[], keys: string[]): DraftLine[] {
+  const wanted = new Set(keys);
+  const picked = lines.filter((line) => wanted.has(line.key));
+  if (picked.length < wanted.size) throw previewChanged();
+  return picked;
+}
+
+function toOrder(draft: Draft, choice: DraftChoice & { description?: string }): Order {
+  const lines = [...draft.lines, ...pickLines(draft.offers, choice.include ?? [])];
+  const amountCents = choice.amountCents ?? sumCents(lines, (line) => line.amountCents);
+  if (amountCents > MAX_AMOUNT_CENTS) {
+    const max = formatMoney(MAX_AMOUNT_CENTS);
+    throw badInput(t('charges.error.tooLarge', { name: draft.clientName, max }), 'amountCents');
+  }
+  return {
+    id: randomUUID(),
+    clientId: draft.clientId,
+    amountCents,
+    dueDate: choice.dueDate ?? draft.dueDate,
+    lines,
+    adjustmentName: choice.description ?? t('charges.line.adjustment'),
+  };
+}
+
+function lineRows(order: Order, month: Month): (typeof chargeLines.$inferInsert)[] {
+  const difference = order.amountCents - sumCents(order.lines, (line) => line.amountCents);
+  const adjustment = {
+    kind: 'adjustment' as const,
+    description: order.adjustmentName,
+    amountCents: difference,
+    month,
+    enrollmentId: null,
+    appointmentId: null,
+  };
+  return [...order.lines, ...(difference === 0 ? [] : [adjustment])].map((line, position) => ({
+    chargeId: order.id,
+    position,
+    kind: line.kind,
+    description: line.description,
+    amountCents: line.amountCents,
+    month: line.month,
+    enrollmentId: line.enrollmentId,
+    appointmentId: line.appointmentId,
+  }));
+}
+
+/** A fixed number of statements, however many orders there are. */
+async function issue(
+  write: BusinessWrite,
+  month: Month,
+  orders: Order[],
+  bulkIssued: boolean,
+): Promise<LoadedCharge[]> {
+  const { tx, business, now } = write;
+  const common = { businessId: business.id, month, issuedAt: now };
+  await insertMany(
+    tx,
+    charges,
+    orders.map(({ id, clientId, amountCents, dueDate }) => ({
+      id,
+      clientId,
+      amountCents,
+      dueDate,
+      ...common,
+    })),
+  );
+  await insertMany(
+    tx,
+    chargeLines,
+    orders.flatMap((order) => lineRows(order, month)),
+  );
+  await recordEvents(
+    write,
+    orders.map(({ id, amountCents, dueDate }) => ({
+      charge: { id, version: 1 },
+      detail: { kind: 'issued', amountCents, dueDate },
+    })),
+  );
+
+  const lines = orders.flatMap((order) => order.lines);
+  await setFeeOutcomes(tx, lines, 'billed');
+  await recountSessions(tx, lines);
+  await tx
+    .insert(billingMonths)
+    .values({ businessId: business.id, month, bulkIssued })
+    .onConflictDoUpdate({
+      target: [billingMonths.businessId, billingMonths.month],
+      set: { bulkIssued: sql`${billingMonths.bulkIssued} or excluded.bulk_issued` },
+    });
+
+  const created = await loadCharges(
+    tx,
+    business.id,
+    orders.map((order) => order.id),
+  );
+  await tellClients(write, created, () => 'issued');
+  return created;
+}
+
+/** "Cobrar todos". A client left out of `drafts`, or given a zero amount, counts as unticked. */
+export async function issueMonth(
+  write: BusinessWrite,
+  input: z.output<typeof bulkIssue>,
+): Promise<LoadedCharge[]> {
+  const { tx, business, today } = write;
+  const { month } = input;
+  const { drafts, billedClientIds } = await loadDrafts(tx, { business, month, today });
+  const draftOf = new Map(drafts.map((draft) => [draft.clientId, draft]));
+  const choices: DraftChoice[] = input.drafts ?? drafts.map(({ clientId }) => ({ clientId }));
+  const orders = choices
+    .filter(({ clientId }) => !billedClientIds.has(clientId))
+    .map((choice) => toOrder(found(draftOf.get(choice.clientId)), choice))
+    .filter((order) => order.amountCents > 0);
+
+  if (orders.length === 0 && billedClientIds.size > 0 && !drafts.some((draft) => draft.amountCents > 0)) {
+    throw conflict(t('charges.error.allBilled', { month: formatMonth(month) }), 'allBilled');
+  }
+  if (input.fingerprint && input.fingerprint !== fingerprintOf(drafts)) throw previewChanged();
+  if (orders.length === 0) {
+    throw conflict(t('charges.error.nothingToIssue', { month: formatMonth(month) }), 'nothingToIssue');
+  }
+
+  const ordered = new Set(orders.map((order) => order.clientId));
+  // A draft that credit left at or below zero was not unticked: its fee waits with the rest.
+  const unticked = drafts.filter((draft) => draft.amountCents > 0 && !ordered.has(draft.clientId));
+  await setFeeOutcomes(
+    tx,
+    unticked.flatMap((draft) => draft.lines).filter((line) => line.month === month),
+    'skipped',
+  );
+  return issue(write, month, orders, true);
+}
+
+async function draftOfClient(
+  { tx, business, today }: BusinessWrite,
+  clientId: string,
+  month: Month,
+): Promise<Draft> {
+  const { name } = await getClient(tx, business.id, clientId);
+  const [draft] = (await loadDrafts(tx, { business, month, today, clientId })).drafts;
+  if (!draft)
+    throw conflict(t('charges.error.alreadyBilled', { name, month: formatMonth(month) }), 'alreadyBilled');
+  return draft;
+}
+
+export async function issueByHand(
+  write: BusinessWrite,
+  input: z.output<typeof chargeCreate>,
+): Promise<LoadedCharge> {
+  const draft = await draftOfClient(write, input.clientId, input.month);
+  if (input.fingerprint && input.fingerprint !== fingerprintOf([draft])) throw previewChanged();
+  const order = toOrder(draft, input);
+  if (order.amountCents <= 0) throw badInput(t('input.amount.zero'), 'amountCents');
+  return only(await issue(write, input.month, [order], false));
+}
+
+/** Answers the draft without the waived lines. */
+export async function waiveInDraft(write: BusinessWrite, input: z.output<typeof draftWaive>): Promise<Draft> {
+  const draft = await draftOfClient(write, input.clientId, input.month);
+  await waiveForGood(write.tx, pickLines([...draft.lines, ...draft.offers], input.keys));
+  return draftOfClient(write, input.clientId, input.month);
+}

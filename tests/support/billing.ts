@@ -1,0 +1,35 @@
+import { newPhone } from './server';
+
+/** A client of `pro` with one enrollment: monthly R$ 300 from January 2027, Tuesdays at 09:00. */
+export async function enroll(pro, { name = 'Ana Lima', phone = newPhone(), dueDay, ...enrollment } = {}) {
+  const client = await pro.api.clients.create.mutate({ name, phone, dueDay });
+  return {
+    client,
+    enrollment: await pro.api.enrollments.create.mutate({
+      clientId: client.id,
+      serviceId: pro.service.id,
+      slots: [{ weekday: 2, time: '09:00' }],
+      startDate: '2027-01-01',
+      billingType: 'monthly',
+      amountCents: 30_000,
+      ...enrollment,
+    }),
+  };
+}
+
+/** A charge made by hand, for a new client unless `clientId` is given. Pass a signed-in user's `phone` to link them. */
+export async function issueCharge(pro, { clientId, name = 'Ana Lima', phone = newPhone(), ...charge } = {}) {
+  return pro.api.charges.create.mutate({
+    clientId: clientId ?? (await pro.api.clients.create.mutate({ name, phone })).id,
+    month: '2027-01',
+    amountCents: 30_000,
+    ...charge,
+  });
+}
+
+/** "Cobrar todos" with the preview's defaults. Answers the new charges, and throws if it is refused. */
+export async function billMonth(pro, month, drafts) {
+  const { status, body } = await pro.bulk({ month, drafts });
+  if (status !== 200) throw new Error(`Billing ${month} answered ${status}: ${body.message}`);
+  return body.created;
+}
