@@ -1,6 +1,54 @@
+import { eq } from 'drizzle-orm';
 import { Router } from 'express';
+import { receiptFiles } from '@/drizzle/schema';
+import * as fields from '@shared/schemas/fields';
+import { authenticate } from '../accounts/sign-ins';
+import { writeBusiness } from '../business-write';
+import { only } from '../db/rows';
+import { found } from '../errors';
 import type { Runtime } from '../runtime';
+import { getReceipt } from './coverage';
+import { inspectFile } from './files/inspect';
+import { loadOwnCharges, saveReceipt } from './save-receipt';
+import { readUpload } from './upload-form';
+import { WorkerProcess } from './worker/worker-process';
 
-export function receiptRoutes(_runtime: Runtime): Router {
-  return Router();
+const EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png', 'application/pdf': 'pdf' };
+
+export function receiptRoutes(runtime: Runtime): Router {
+  // Not the reader's process, so that an upload never waits for OCR.
+  const inspector = new WorkerProcess(runtime.stopping);
+  const routes = Router();
+
+  routes.post('/receipts', async (request, response) => {
+    const caller = await authenticate(runtime, request.headers.authorization);
+    const { chargeIds, commandId, content } = await readUpload(request, response);
+    // Checked here so that a stranger's file is never opened, and again under the lock.
+    const { businessId } = only(await loadOwnCharges(caller.db, chargeIds, caller.user.id));
+    const file = await inspectFile(inspector, content);
+    const command = { name: 'receipts.upload', id: commandId };
+    response.json(
+      await writeBusiness(caller, { businessId, command }, (write) =>
+        saveReceipt(write, caller.user.id, chargeIds, file),
+      ),
+    );
+  });
+
+  routes.get('/receipts/:id/file', async (request, response) => {
+    const { db, user } = await authenticate(runtime, request.headers.authorization);
+    const id = found(fields.id.safeParse(request.params.id).data);
+    const { receipt } = await getReceipt(db, id, user.id);
+    // A copy may be kept, but each use asks again, so it ends with the sign-in or the receipt.
+    response.set({ 'Cache-Control': 'private, no-cache', ETag: `"${id}"` }).vary('Authorization');
+    if (request.fresh) return void response.status(304).end();
+
+    const [file] = await db.select().from(receiptFiles).where(eq(receiptFiles.receiptId, id));
+    const { content } = found(file);
+    response
+      .set('Content-Disposition', `inline; filename="comprovante.${EXTENSIONS[receipt.mimeType]}"`)
+      .type(receipt.mimeType)
+      .send(content);
+  });
+
+  return routes;
 }

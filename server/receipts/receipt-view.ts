@@ -1,10 +1,11 @@
-import { eq, inArray } from 'drizzle-orm';
-import { charges, clients, receiptCharges, receipts, type Receipt } from '@/drizzle/schema';
+import { eq } from 'drizzle-orm';
+import { receiptCharges, receipts, type Receipt } from '@/drizzle/schema';
 import type { Mode } from '@shared/domain/business';
 import type { ReceiptDecision } from '@shared/domain/charge-state';
 import type { ReceiptReading } from '@shared/domain/receipt-reading';
 import { groupBy } from '../db/rows';
 import type { Database } from '../db/store';
+import { isUndecided, loadCoverage, type Coverage } from './coverage';
 
 export interface Viewer {
   userId: string;
@@ -33,14 +34,7 @@ export interface ChargeReceiptView extends ReceiptView {
   decision: ReceiptDecision | null;
 }
 
-/** One of the charges that a receipt covers. */
-export interface Coverage {
-  chargeId: string;
-  decision: ReceiptDecision | null;
-  linkedUserId: string | null;
-}
-
-export const fileUrlOf = (receiptId: string): string => `/receipts/${receiptId}/file`;
+const fileUrlOf = (receiptId: string): string => `/receipts/${receiptId}/file`;
 
 export function receiptView(receipt: Receipt, covered: readonly Coverage[], viewer: Viewer): ReceiptView {
   const isPro = viewer.side === 'pro';
@@ -54,7 +48,7 @@ export function receiptView(receipt: Receipt, covered: readonly Coverage[], view
     sentBy: receipt.sentBy,
     fileUrl: isPro || isSender ? fileUrlOf(receipt.id) : null,
     chargeIds: visible.map((charge) => charge.chargeId),
-    canWithdraw: isSender && covered.every((charge) => charge.decision === null),
+    canWithdraw: isSender && isUndecided(covered),
     ...(isPro && { reading: receipt.reading }),
   };
 }
@@ -65,30 +59,17 @@ export async function receiptsOfCharge(
   chargeId: string,
   viewer: Viewer,
 ): Promise<ChargeReceiptView[]> {
-  const ofCharge = db
-    .select({ id: receiptCharges.receiptId })
-    .from(receiptCharges)
-    .where(eq(receiptCharges.chargeId, chargeId));
   const rows = await db
-    .select({
-      receipt: receipts,
-      chargeId: receiptCharges.chargeId,
-      decision: receiptCharges.decision,
-      linkedUserId: clients.linkedUserId,
-    })
-    .from(receipts)
-    .innerJoin(receiptCharges, eq(receiptCharges.receiptId, receipts.id))
-    .innerJoin(charges, eq(charges.id, receiptCharges.chargeId))
-    .innerJoin(clients, eq(clients.id, charges.clientId))
-    .where(inArray(receipts.id, ofCharge))
-    .orderBy(receipts.sequence, charges.month, charges.id);
-
-  const coverage = groupBy(rows, (row) => row.receipt.id);
-  return rows
-    .filter((row) => row.chargeId === chargeId)
-    .map(({ receipt, decision }) => ({
-      ...receiptView(receipt, coverage.get(receipt.id) ?? [], viewer),
-      chargeId,
-      decision,
-    }));
+    .select({ receipt: receipts, decision: receiptCharges.decision })
+    .from(receiptCharges)
+    .innerJoin(receipts, eq(receipts.id, receiptCharges.receiptId))
+    .where(eq(receiptCharges.chargeId, chargeId))
+    .orderBy(receipts.sequence);
+  const ids = rows.map(({ receipt }) => receipt.id);
+  const coverage = groupBy(await loadCoverage(db, ids), (row) => row.receiptId);
+  return rows.map(({ receipt, decision }) => ({
+    ...receiptView(receipt, coverage.get(receipt.id) ?? [], viewer),
+    chargeId,
+    decision,
+  }));
 }

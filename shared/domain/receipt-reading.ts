@@ -15,7 +15,12 @@ export const NOTHING_READ: ReceiptReading = {
   scheduled: null,
 };
 
-/** Equal for two readings of one Pix id: it ignores case and merges 0/O, 1/l/I and 5/S, which OCR confuses. */
+/** Equal for two readings of one Pix id: it ignores case and merges 0/O, 1/l/I, 5/S and g/q, which OCR confuses. */
 export function pixFingerprint(endToEndId: string): string {
-  return endToEndId.toUpperCase().replace(/O/g, '0').replace(/[IL]/g, '1').replace(/S/g, '5');
+  return endToEndId
+    .toUpperCase()
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1')
+    .replace(/S/g, '5')
+    .replace(/Q/g, 'G');
 }

@@ -1,3 +1,4 @@
+import { pixFingerprint } from '@shared/domain/receipt-reading';
 import { unanimous, type Cell } from './layout';
 
 const LENGTH = 32;
@@ -7,9 +8,17 @@ const DIGITS: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', S: '5',
 
 const asDigits = (text: string): string => text.replace(/[OoIlSBZ]/g, (letter) => DIGITS[letter]!);
 
+/** Torn between two look-alikes, OCR may write both, as in "zZ" or "0O". */
+function dropDoubles(guess: string): string {
+  let extra = guess.length - LENGTH;
+  const isDouble = (character: string, previous = ''): boolean =>
+    character !== previous && pixFingerprint(character) === pixFingerprint(previous) && extra-- > 0;
+  return [...guess].filter((character, at) => !isDouble(character, guess[at - 1])).join('');
+}
+
 /** Puts digits back where the format allows nothing else, and in the institution, which is numeric today. */
 function repair(guess: string): string {
-  const text = guess.replace(/\|/g, 'l');
+  const text = dropDoubles(guess.replace(/[|/!]/g, 'l'));
   return `E${asDigits(text.slice(1, 21))}${text.slice(21)}`;
 }
 

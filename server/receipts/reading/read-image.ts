@@ -1,15 +1,17 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { pixFingerprint, type ReceiptReading } from '@shared/domain/receipt-reading';
+import { findPixId } from './find-pix-id';
 import { interpret } from './interpret';
-import { unanimous } from './layout';
+import { heightOf, layOut, unanimous, type Fragment } from './layout';
 import { recogniseWords } from './ocr';
 
 /** Each pass sees the page differently, so that two rarely make the same mistake. */
 const PASSES = [
-  { megapixels: 2.6, layout: 'block' },
-  { megapixels: 4, layout: 'sparse' },
-  { megapixels: 1.5, layout: 'sparse' },
+  { megapixels: 1.2, layout: 'block' },
+  { megapixels: 2, layout: 'sparse' },
+  { megapixels: 3, layout: 'sparse' },
 ] as const;
+const ID_HEIGHTS = [14, 18, 23, 30, 40];
 const MAX_ENLARGEMENT = 3;
 const SMALLEST_SIDE = 48;
 const BACKGROUND_SIDE = 160;
@@ -41,6 +43,34 @@ async function liftInk(image: Buffer, width: number, height: number): Promise<Bu
     .toBuffer();
 }
 
+const forOcr = (image: Sharp): Promise<Buffer> =>
+  image.toColourspace('b-w').png({ compressionLevel: 1 }).toBuffer();
+
+/** A Pix id is no word of any language, so OCR slips on it. Its line alone is quick to read at several sizes. */
+async function rereadPixId(page: Buffer, words: Fragment[]): Promise<string[]> {
+  const word = words.find(({ text }) => /[E£€]\S{6,10}20\d\d\S{4}/.test(text));
+  if (!word) return [];
+  const { width, height } = await sharp(page).metadata();
+  const [left, top] = [Math.max(0, word.left - 4), Math.max(0, word.top - 3)];
+  const area = {
+    left,
+    top,
+    width: Math.min(width, word.right + 4) - left,
+    height: Math.min(height, word.bottom + 3) - top,
+  };
+  const ids: string[] = [];
+  for (const size of ID_HEIGHTS) {
+    const line = sharp(page)
+      .extract(area)
+      .resize({ height: Math.round((area.height * size) / heightOf(word)) })
+      .extend({ top: 8, bottom: 8, left: 8, right: 8, background: 'white' });
+    const text = (await recogniseWords(await forOcr(line), 'line')).map((part) => part.text).join('');
+    const id = findPixId(layOut(words.map((other) => (other === word ? { ...word, text } : other))), false);
+    if (id) ids.push(id);
+  }
+  return ids;
+}
+
 /** A value counts when two passes read it and none read another. */
 function confirmed<Value>(values: (Value | null)[]): Value | null {
   const read = values.filter((value) => value !== null);
@@ -53,13 +83,13 @@ function commonest(ids: string[]): string | null {
   return [...ids].sort((a, b) => votes(b) - votes(a))[0] ?? null;
 }
 
-function combine(readings: ReceiptReading[]): ReceiptReading {
+function combine(readings: ReceiptReading[], ids: string[]): ReceiptReading {
   const scheduled = readings.map((reading) => reading.scheduled);
   return {
     amountCents: confirmed(readings.map((reading) => reading.amountCents)),
     paidOn: confirmed(readings.map((reading) => reading.paidOn)),
     // A misread id matches no other, so one pass is enough.
-    endToEndId: commonest(readings.flatMap((reading) => reading.endToEndId ?? [])),
+    endToEndId: commonest([...ids, ...readings.flatMap((reading) => reading.endToEndId ?? [])]),
     // OCR can miss the word, but does not invent it.
     scheduled: scheduled.includes(true) || confirmed(scheduled),
   };
@@ -68,18 +98,17 @@ function combine(readings: ReceiptReading[]): ReceiptReading {
 export async function readImage(image: Buffer): Promise<ReceiptReading> {
   const { width, height } = await sharp(image).metadata();
   const readings: ReceiptReading[] = [];
-  if (Math.min(width, height) < SMALLEST_SIDE) return combine(readings);
+  const ids: string[] = [];
+  if (Math.min(width, height) < SMALLEST_SIDE) return combine(readings, ids);
 
   const ink = await liftInk(image, width, height);
   for (const { megapixels, layout } of PASSES) {
     const scale = Math.sqrt(megapixels) * Math.min(1_000 / Math.sqrt(width * height), MAX_ENLARGEMENT / 2);
-    const page = await sharp(ink)
-      .resize(Math.round(width * scale))
-      .toColourspace('b-w')
-      .png({ compressionLevel: 1 })
-      .toBuffer();
-    readings.push(interpret(await recogniseWords(page, layout), false));
-    if (!Object.values(combine(readings)).includes(null)) break;
+    const page = await forOcr(sharp(ink).resize(Math.round(width * scale)));
+    const words = await recogniseWords(page, layout);
+    readings.push(interpret(words, false));
+    ids.push(...(await rereadPixId(page, words)));
+    if (!Object.values(combine(readings, ids)).includes(null)) break;
   }
-  return combine(readings);
+  return combine(readings, ids);
 }

@@ -1,0 +1,104 @@
+import { and, countDistinct, eq, inArray, isNull } from 'drizzle-orm';
+import { charges, isUnpaid, receiptCharges, receipts } from '@/drizzle/schema';
+import { sumCents } from '@shared/domain/money';
+import { receiptHints, type ReceiptHints } from '@shared/domain/receipt-hints';
+import type { ReceiptReading } from '@shared/domain/receipt-reading';
+import type { Owner } from '../accounts/ownership';
+import { chargeView, loadCharges, type ChargeView } from '../billing/charge-view';
+import { pager, type Page } from '../db/paging';
+import { groupBy, only } from '../db/rows';
+import type { Database } from '../db/store';
+import { loadCoverage } from './coverage';
+import { findEarlierUses } from './earlier-uses';
+import { receiptView, type ReceiptView } from './receipt-view';
+
+export interface ReviewItem extends ReceiptView {
+  reading: ReceiptReading | null;
+  hints: ReceiptHints;
+  /** The balance of `charges`. */
+  expectedCents: number;
+  /** Those still undecided, oldest first. */
+  charges: ChargeView[];
+}
+
+interface QueueRequest {
+  cursor?: string | null;
+  limit?: number;
+  /** Only the receipt that waits on this charge. */
+  chargeId?: string;
+}
+
+/** Starts from the unpaid charges, so that its cost does not grow with the business's history. */
+function waitingIds(db: Database, businessId: string, chargeId?: string) {
+  return db
+    .select({ id: receiptCharges.receiptId })
+    .from(charges)
+    .innerJoin(receiptCharges, and(eq(receiptCharges.chargeId, charges.id), isNull(receiptCharges.decision)))
+    .where(
+      and(
+        eq(charges.businessId, businessId),
+        isUnpaid(charges),
+        chargeId ? eq(charges.id, chargeId) : undefined,
+      ),
+    );
+}
+
+export async function countWaiting(db: Database, businessId: string): Promise<number> {
+  const waiting = waitingIds(db, businessId).as('waiting');
+  return only(await db.select({ total: countDistinct(waiting.id) }).from(waiting)).total;
+}
+
+async function readQueue({ db, business, user }: Owner, request: QueueRequest): Promise<Page<ReviewItem>> {
+  const paging = pager(request, [[receipts.sequence, 'bigint']]);
+  const rows = await db
+    .select()
+    .from(receipts)
+    .where(and(inArray(receipts.id, waitingIds(db, business.id, request.chargeId)), paging.after))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  const { items, nextCursor } = paging.page(rows, (receipt) => [receipt.sequence]);
+  if (items.length === 0) return { items: [], nextCursor };
+
+  const ids = items.map((receipt) => receipt.id);
+  const covered = await loadCoverage(db, ids);
+  const coverage = groupBy(covered, (row) => row.receiptId);
+  const undecidedIds = covered.filter((row) => row.decision === null).map((row) => row.chargeId);
+  const undecided = groupBy(
+    await loadCharges(db, business.id, undecidedIds),
+    (charge) => charge.pendingReceipt?.id,
+  );
+  const earlierUses = await findEarlierUses(db, ids);
+
+  return {
+    nextCursor,
+    items: items.map((receipt) => {
+      const waiting = (undecided.get(receipt.id) ?? []).map(chargeView);
+      const expectedCents = sumCents(waiting, (charge) => charge.balanceCents);
+      return {
+        ...receiptView(receipt, coverage.get(receipt.id) ?? [], { userId: user.id, side: 'pro' }),
+        reading: receipt.reading,
+        hints: receiptHints(receipt.reading, expectedCents, earlierUses.get(receipt.id) ?? []),
+        expectedCents,
+        charges: waiting,
+      };
+    }),
+  };
+}
+
+/** Every receipt that waits for review, across months, oldest first. */
+export function reviewQueue(
+  owner: Owner,
+  request: QueueRequest,
+): Promise<Page<ReviewItem> & { total: number }> {
+  // One snapshot, so that a receipt is never shown beside the charges' versions after its replacement.
+  return owner.db.transaction(
+    async (db) => {
+      if (request.chargeId) await loadCharges(db, owner.business.id, [request.chargeId]);
+      return {
+        ...(await readQueue({ ...owner, db }, request)),
+        total: await countWaiting(db, owner.business.id),
+      };
+    },
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+}

@@ -1,0 +1,131 @@
+import { createHash } from 'node:crypto';
+import { charges, receiptCharges, receiptFiles, receipts } from '@/drizzle/schema';
+import { balanceOf } from '@shared/domain/charge-state';
+import { formatMoney, sumCents } from '@shared/domain/money';
+import { t } from '@shared/i18n';
+import { changeCharges, decideReceipts } from '../billing/change-charges';
+import { assertAllows } from '../billing/charge-guards';
+import { selectCharges, type LoadedCharge } from '../billing/charge-view';
+import type { BusinessWrite } from '../business-write';
+import { groupBy, insertMany, isAnyOf, only } from '../db/rows';
+import type { Database } from '../db/store';
+import { badInput, notFound } from '../errors';
+import { sendMessages } from '../messages/send';
+import { isUndecided, loadCoverage, type Coverage } from './coverage';
+import type { ReceiptFile } from './files/inspect';
+import { requestReading } from './reader';
+import { receiptView, type ReceiptView } from './receipt-view';
+import { restoreCharges } from './withdraw';
+
+/** The named charges, which must all be the user's, as client or as professional, and of one business. */
+export async function loadOwnCharges(
+  db: Database,
+  ids: readonly string[],
+  userId: string,
+): Promise<LoadedCharge[]> {
+  const named = await selectCharges(db).where(isAnyOf(charges.id, ids)).orderBy(charges.month, charges.id);
+  const own = named.filter(({ client, business }) =>
+    [client.linkedUserId, business.ownerUserId].includes(userId),
+  );
+  if (own.length < ids.length) throw notFound();
+  if (new Set(own.map((charge) => charge.businessId)).size > 1) {
+    throw badInput(t('receiptErrors.form.manyBusinesses'), 'chargeId');
+  }
+  return own;
+}
+
+/**
+ * Takes the receipts that wait on these charges out of the way. The sender's own undecided ones are
+ * deleted, which frees every charge that they covered. Any other is evidence, and stays as unused.
+ */
+async function displaceWaiting(
+  write: BusinessWrite,
+  targets: LoadedCharge[],
+  userId: string,
+): Promise<Coverage[]> {
+  const waiting = targets.flatMap((charge) => charge.pendingReceipt ?? []);
+  if (waiting.length === 0) return [];
+  const covered = await loadCoverage(
+    write.tx,
+    waiting.map((receipt) => receipt.id),
+  );
+  const coverage = groupBy(covered, (row) => row.receiptId);
+  const deleted = waiting
+    .filter(({ id, uploadedBy }) => uploadedBy === userId && isUndecided(coverage.get(id) ?? []))
+    .map((receipt) => receipt.id);
+
+  await write.tx.delete(receipts).where(isAnyOf(receipts.id, deleted));
+  await decideReceipts(write, targets, 'unused');
+  const isLeftOut = (row: Coverage): boolean => !targets.some((charge) => charge.id === row.chargeId);
+  await restoreCharges(
+    write,
+    covered.filter((row) => deleted.includes(row.receiptId) && isLeftOut(row)),
+  );
+  return covered.filter((row) => row.decision === null);
+}
+
+function tellProfessional(write: BusinessWrite, targets: LoadedCharge[]): Promise<void> {
+  const names = new Intl.ListFormat('pt-BR').format(new Set(targets.map((charge) => charge.client.name)));
+  const isReplacement = targets.every((charge) => charge.pendingReceipt);
+  return sendMessages(write, [
+    {
+      userId: write.business.ownerUserId,
+      kind: 'receiptSent',
+      mode: 'pro',
+      title: t(isReplacement ? 'receiptErrors.message.replaced' : 'receiptErrors.message.sent'),
+      body: t('receiptErrors.message.body', { names, amount: formatMoney(sumCents(targets, balanceOf)) }),
+      chargeIds: targets.map((charge) => charge.id),
+      clientId: only(targets).clientId,
+    },
+  ]);
+}
+
+/** Stores an inspected file and puts its charges under review. */
+export async function saveReceipt(
+  write: BusinessWrite,
+  userId: string,
+  chargeIds: readonly string[],
+  { mimeType, content }: ReceiptFile,
+): Promise<ReceiptView> {
+  const { tx, business, now, actor } = write;
+  const targets = await loadOwnCharges(tx, chargeIds, userId);
+  for (const charge of targets) assertAllows(charge, 'upload');
+  const displaced = await displaceWaiting(write, targets, userId);
+
+  const fileHash = createHash('sha256').update(content).digest('base64url');
+  const receipt = only(
+    await tx
+      .insert(receipts)
+      .values({
+        businessId: business.id,
+        mimeType,
+        fileHash,
+        uploadedAt: now,
+        uploadedBy: userId,
+        sentBy: actor,
+      })
+      .returning(),
+  );
+  await tx.insert(receiptFiles).values({ receiptId: receipt.id, content });
+  await insertMany(
+    tx,
+    receiptCharges,
+    targets.map(({ id, rejectReason }) => ({
+      receiptId: receipt.id,
+      chargeId: id,
+      previousRejectReason:
+        displaced.find((row) => row.chargeId === id)?.previousRejectReason ?? rejectReason,
+    })),
+  );
+  await changeCharges(
+    write,
+    targets.map((charge) => ({
+      charge,
+      set: { status: 'underReview', rejectReason: null },
+      events: [{ kind: charge.pendingReceipt ? 'receiptReplaced' : 'receiptSent' }],
+    })),
+  );
+  if (actor === 'client') await tellProfessional(write, targets);
+  await requestReading(tx);
+  return receiptView(receipt, await loadCoverage(tx, [receipt.id]), { userId, side: actor });
+}

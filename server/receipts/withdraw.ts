@@ -1,0 +1,41 @@
+import { eq } from 'drizzle-orm';
+import { receipts } from '@/drizzle/schema';
+import { t } from '@shared/i18n';
+import { changeCharges } from '../billing/change-charges';
+import { loadCharges } from '../billing/charge-view';
+import type { BusinessWrite } from '../business-write';
+import { conflict } from '../errors';
+import { getReceipt, isUndecided, type Coverage } from './coverage';
+
+/** Puts charges back as they were before their receipt, which has just been deleted. */
+export async function restoreCharges(write: BusinessWrite, covered: readonly Coverage[]): Promise<void> {
+  if (covered.length === 0) return;
+  const reasons = new Map(covered.map((row) => [row.chargeId, row.previousRejectReason]));
+  const charges = await loadCharges(write.tx, write.business.id, [...reasons.keys()]);
+  await changeCharges(
+    write,
+    charges.map((charge) => {
+      const rejectReason = reasons.get(charge.id) ?? null;
+      return {
+        charge,
+        set: { status: rejectReason === null ? 'open' : 'rejected', rejectReason },
+        events: [{ kind: 'receiptWithdrawn' }],
+      };
+    }),
+  );
+}
+
+export async function withdrawReceipt(
+  write: BusinessWrite,
+  id: string,
+  userId: string,
+): Promise<{ chargeIds: string[] }> {
+  const { receipt, covered } = await getReceipt(write.tx, id, userId);
+  if (receipt.uploadedBy !== userId) throw conflict(t('receiptErrors.notSender'), 'notSender');
+  if (!isUndecided(covered)) throw conflict(t('receiptErrors.decided'), 'decided');
+
+  await write.tx.delete(receipts).where(eq(receipts.id, id));
+  await restoreCharges(write, covered);
+  const visible = covered.filter((row) => write.actor === 'pro' || row.linkedUserId === userId);
+  return { chargeIds: visible.map((row) => row.chargeId) };
+}
