@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import { businesses, charges, clients, payments, receiptCharges, receipts } from '@/drizzle/schema';
 import type { Day } from '@shared/domain/calendar';
 import { balanceOf } from '@shared/domain/charge-state';
+import { pager, type Page } from '../db/paging';
 import { isAnyOf } from '../db/rows';
 import type { Database } from '../db/store';
 import { found } from '../errors';
@@ -61,6 +62,28 @@ export async function loadCharges(
   );
   const byId = new Map(rows.map((row) => [row.id, row]));
   return ids.map((id) => found(byId.get(id)));
+}
+
+export async function pageByMonth(
+  db: Database,
+  input: { cursor?: string | null; limit?: number },
+  where: SQL | undefined,
+  order: 'asc' | 'desc',
+): Promise<Page<LoadedCharge>> {
+  const paging = pager(
+    input,
+    [
+      [charges.month, 'text'],
+      [charges.dueDate, 'date'],
+      [charges.id, 'uuid'],
+    ],
+    order,
+  );
+  const rows = await selectCharges(db)
+    .where(and(where, paging.after))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(rows, (row) => [row.month, row.dueDate, row.id]);
 }
 
 /** The fields that both sides may see. */

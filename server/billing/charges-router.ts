@@ -3,7 +3,7 @@ import { byId } from '@shared/schemas/fields';
 import { only } from '../db/rows';
 import { ownerProcedure, router, userProcedure } from '../trpc';
 import { editCharge, voidCharge } from './amend';
-import { chargeDetail } from './charge-detail';
+import { chargeDetail, listCurrentDetails } from './charge-detail';
 import { loadAsSeen, loadOneAsSeen } from './charge-guards';
 import { chargeView, type ChargeView, type LoadedCharge } from './charge-view';
 import { listMine, listMinePaid, listStatement } from './client-charges';
@@ -26,6 +26,7 @@ export const chargesRouter = router({
   attention: userProcedure.query(({ ctx }) => countAttention(ctx)),
 
   month: ownerProcedure.input(inputs.monthList).query(({ ctx, input }) => listMonth(ctx, input)),
+  details: ownerProcedure.input(inputs.anyPage).query(({ ctx, input }) => listCurrentDetails(ctx, input)),
   debtors: ownerProcedure.input(inputs.anyPage).query(({ ctx, input }) => listDebtors(ctx, input)),
   history: ownerProcedure.input(inputs.byMonth).query(({ ctx, input }) => twelveMonths(ctx, input.month)),
   setup: ownerProcedure.query(({ ctx }) => setupProgress(ctx)),

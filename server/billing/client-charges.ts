@@ -3,43 +3,20 @@ import type { z } from 'zod';
 import { businesses, charges, clients, isUnpaid } from '@/drizzle/schema';
 import type { Mode } from '@shared/domain/business';
 import type { anyPage, statement } from '@shared/schemas/charges';
-import { pager } from '../db/paging';
 import { only } from '../db/rows';
 import { found } from '../errors';
 import type { Caller } from '../runtime';
-import { chargeView, isLive, selectCharges } from './charge-view';
+import { chargeView, isLive, pageByMonth } from './charge-view';
 import { payableViews } from './payable-view';
 import { balanceCents, billedCents, isPaid, totalsColumns } from './totals';
 
 type PageInput = z.output<typeof anyPage>;
 
-async function pageByMonth(
-  { db }: Caller,
-  input: PageInput,
-  where: ReturnType<typeof and>,
-  order: 'asc' | 'desc',
-) {
-  const paging = pager(
-    input,
-    [
-      [charges.month, 'text'],
-      [charges.dueDate, 'date'],
-      [charges.id, 'uuid'],
-    ],
-    order,
-  );
-  const rows = await selectCharges(db)
-    .where(and(where, paging.after))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
-  return paging.page(rows, (row) => [row.month, row.dueDate, row.id]);
-}
-
 /** What the caller owes to all their professionals, oldest first. */
 export async function listMine(caller: Caller, input: PageInput) {
   const { db, user } = caller;
   const mine = and(eq(clients.linkedUserId, user.id), isUnpaid(charges));
-  const { items, nextCursor } = await pageByMonth(caller, input, mine, 'asc');
+  const { items, nextCursor } = await pageByMonth(db, input, mine, 'asc');
   const totals = await db
     .select({ owedCents: totalsColumns.owedCents, underReviewCents: totalsColumns.underReviewCents })
     .from(charges)
@@ -51,7 +28,7 @@ export async function listMine(caller: Caller, input: PageInput) {
 /** What the caller has paid, latest first. */
 export async function listMinePaid(caller: Caller, input: PageInput) {
   const { items, nextCursor } = await pageByMonth(
-    caller,
+    caller.db,
     input,
     and(eq(clients.linkedUserId, caller.user.id), isPaid),
     'desc',
@@ -80,7 +57,7 @@ export async function listStatement(caller: Caller, input: z.output<typeof state
   const side: Mode = ownerUserId === user.id ? 'pro' : 'client';
 
   const own = eq(charges.clientId, input.clientId);
-  const { items, nextCursor } = await pageByMonth(caller, input, own, 'desc');
+  const { items, nextCursor } = await pageByMonth(db, input, own, 'desc');
   const totals = await db
     .select({ ...totalsColumns, billedCents, balanceCents })
     .from(charges)

@@ -3,7 +3,7 @@ import { receiptCharges, receipts, type Receipt } from '@/drizzle/schema';
 import type { Mode } from '@shared/domain/business';
 import type { ReceiptDecision } from '@shared/domain/charge-state';
 import type { ReceiptReading } from '@shared/domain/receipt-reading';
-import { groupBy } from '../db/rows';
+import { groupBy, isAnyOf } from '../db/rows';
 import type { Database } from '../db/store';
 import { isUndecided, loadCoverage, type Coverage } from './coverage';
 
@@ -53,21 +53,21 @@ export function receiptView(receipt: Receipt, covered: readonly Coverage[], view
   };
 }
 
-/** A charge's receipts, newest last. The caller has checked that the viewer may see the charge. */
-export async function receiptsOfCharge(
+/** These charges' receipts, newest last. The caller has checked that the viewer may see the charges. */
+export async function receiptsOfCharges(
   db: Database,
-  chargeId: string,
+  chargeIds: string[],
   viewer: Viewer,
 ): Promise<ChargeReceiptView[]> {
   const rows = await db
-    .select({ receipt: receipts, decision: receiptCharges.decision })
+    .select({ receipt: receipts, chargeId: receiptCharges.chargeId, decision: receiptCharges.decision })
     .from(receiptCharges)
     .innerJoin(receipts, eq(receipts.id, receiptCharges.receiptId))
-    .where(eq(receiptCharges.chargeId, chargeId))
+    .where(isAnyOf(receiptCharges.chargeId, chargeIds))
     .orderBy(receipts.sequence);
   const ids = rows.map(({ receipt }) => receipt.id);
   const coverage = groupBy(await loadCoverage(db, ids), (row) => row.receiptId);
-  return rows.map(({ receipt, decision }) => ({
+  return rows.map(({ receipt, chargeId, decision }) => ({
     ...receiptView(receipt, coverage.get(receipt.id) ?? [], viewer),
     chargeId,
     decision,
