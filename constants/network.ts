@@ -7,8 +7,11 @@ export const RECONNECT_INTERVAL_MS = 5_000;
 /** An answer younger than this is shown without asking again. Saves and live events refresh it sooner. */
 export const FRESH_FOR_MS = 30_000;
 
-/** Android cannot read back an AsyncStorage row of 2 MB. */
-export const MAX_CACHE_BYTES = 1_900_000;
+/**
+ * The most that each stored row of the cache may hold. Android cannot read back a row of 2 MB and has 6 MB
+ * in all, browsers about 5 MB, and the outbox needs what is left.
+ */
+export const CACHE_ROW_BYTES = { 'saved.agenda': 1_400_000, 'saved.charges': 1_900_000, screens: 700_000 };
 
 export const SAVE_FOR_OFFLINE = {
   /** How long the screens must have been idle. */

@@ -27,13 +27,15 @@ export function useAgenda(day: Day): Loaded<{ items: AgendaItem[] }> {
     }),
   });
   const saved = useSavedAgenda();
-  const copy =
-    saved.data && saved.data.from <= day && day <= saved.data.to && prefersSaved(own, saved) && saved.data;
+  const copy = prefersSaved(own, saved) ? saved.data : undefined;
 
   const data = useMemo(() => {
     const from = startOfDay(day, timeZone).toISOString();
     const until = startOfDay(addDays(day, 1), timeZone).toISOString();
-    const items = copy ? copy.items.filter(({ start }) => from <= start && start < until) : own.data?.items;
+    const holdsDay = copy && copy.from <= day && day <= copy.to && until <= (copy.cutAt ?? until);
+    const items = holdsDay
+      ? copy.items.filter(({ start }) => from <= start && start < until)
+      : own.data?.items;
     return items && { items: items.map(overlay.appointment) };
   }, [copy, own.data, day, timeZone, overlay]);
   return useLoaded(own, data);

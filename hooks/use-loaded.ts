@@ -20,9 +20,13 @@ export interface Loaded<Data> {
   refetch: () => Promise<unknown>;
 }
 
-/** Whether the copy saved for offline use is a better source than the screen's own query. */
-export function prefersSaved(own: OwnQuery & { data: unknown }, saved: { dataUpdatedAt: number }): boolean {
-  return own.data === undefined || saved.dataUpdatedAt > own.dataUpdatedAt;
+/** The copy saved for offline use stands in, if it is newer, only until the screen's own query has answered. */
+export function prefersSaved(
+  own: OwnQuery & { data: unknown; isFetchedAfterMount: boolean },
+  saved: { dataUpdatedAt: number },
+): boolean {
+  const unanswered = own.error !== null || (own.isFetching && !own.isFetchedAfterMount);
+  return own.data === undefined || (unanswered && saved.dataUpdatedAt > own.dataUpdatedAt);
 }
 
 export function useLoaded<Data>(own: OwnQuery, found: Data | undefined): Loaded<Data> {
@@ -37,4 +41,18 @@ export function useLoaded<Data>(own: OwnQuery, found: Data | undefined): Loaded<
     isFetching: own.isFetching,
     refetch: own.refetch,
   };
+}
+
+interface Paging {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+export type Paged<Data> = Loaded<Data> & Paging;
+
+export function usePaged<Data>(own: OwnQuery & Paging, found: Data | undefined): Paged<Data> {
+  const { hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = own;
+  return { ...useLoaded(own, found), hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage };
 }

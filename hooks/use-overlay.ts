@@ -1,13 +1,15 @@
 import { useMemo } from 'react';
-import { useOutbox, type Entry } from '@/lib/outbox';
+import { useOutbox } from '@/lib/outbox';
 import { overlayAppointment, type Session } from '@/lib/outbox/appointment-overlay';
-import { isUnsent } from '@/lib/outbox/command';
+import { groupEffects, overlayCharge, type Effects } from '@/lib/outbox/charge-overlay';
+import { isUnsent, type ChargeFacts } from '@/lib/outbox/command';
 
 export type Pending<Item> = Item & { pending: boolean };
 
 export interface Overlay {
-  unsent: Entry[];
   appointment: <Item extends Session>(item: Item) => Pending<Item>;
+  charge: <Item extends ChargeFacts>(item: Item) => Pending<Item>;
+  effects: Effects;
 }
 
 /** Lays the unsent changes over what the server said. Its identity changes only with the outbox. */
@@ -15,6 +17,11 @@ export function useOverlay(): Overlay {
   const entries = useOutbox((outbox) => outbox.entries);
   return useMemo(() => {
     const unsent = entries.filter(isUnsent);
-    return { unsent, appointment: (item) => overlayAppointment(item, unsent) };
+    const effects = groupEffects(unsent);
+    return {
+      appointment: (item) => overlayAppointment(item, unsent),
+      charge: (item) => overlayCharge(item, effects),
+      effects,
+    };
   }, [entries]);
 }

@@ -5,6 +5,12 @@ type StoredQuery = PersistedClient['clientState']['queries'][number];
 /** Never less than the text's size in UTF-8. */
 const bytesOf = (text: string): number => text.length + 2 * (text.match(/[^\0-\x7f]/g)?.length ?? 0);
 
+/** As many of the first items as fit in a row of `maxBytes`, with room left for what surrounds them. */
+export function firstThatFit<Item>(items: Item[], maxBytes: number): Item[] {
+  let room = maxBytes * 0.98;
+  return items.filter((item) => (room -= bytesOf(JSON.stringify(item)) + 1) >= 0);
+}
+
 const isEssential = (query: StoredQuery): number => Number(query.meta?.offline === true);
 
 /** The cache as JSON of at most `maxBytes`: what offline use needs comes first, then the most recent. */

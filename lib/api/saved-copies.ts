@@ -1,6 +1,8 @@
-import { queryOptions } from '@tanstack/react-query';
-import { addDays, type Day } from '@shared/domain/calendar';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { CACHE_ROW_BYTES } from '@/constants/network';
+import { addDays, monthOf, type Day, type Month } from '@shared/domain/calendar';
 import { LIMITS } from '@shared/domain/limits';
+import { firstThatFit } from './cache-size';
 import { api } from '.';
 import type { RouterOutputs } from './types';
 
@@ -36,9 +38,47 @@ export const savedAgenda = (today: Day) =>
     queryKey: [['saved', 'agenda']],
     async queryFn() {
       const days = { from: today, to: addDays(today, DAYS_AHEAD) };
-      return {
-        ...days,
-        items: await allPages((paging) => api.trpc.appointments.list.query({ ...days, ...paging })),
-      };
+      const all = await allPages((paging) => api.trpc.appointments.list.query({ ...days, ...paging }));
+      const items = firstThatFit(all, CACHE_ROW_BYTES['saved.agenda']);
+      // `cutAt` is the start of the first appointment that did not fit.
+      return { ...days, items, cutAt: all[items.length]?.start };
     },
+  });
+
+export interface SavedCharges {
+  /** This month's charges, and all unpaid ones. */
+  items: RouterOutputs['charges']['get'][];
+  /** The two figures of each of their months that no decision changes. */
+  months: Record<Month, { billedCents: number; count: number }>;
+}
+
+export const savedCharges = (today: Day) =>
+  queryOptions({
+    ...KEPT,
+    queryKey: [['saved', 'charges']],
+    async queryFn(): Promise<SavedCharges> {
+      const all = await allPages((paging) => api.trpc.charges.details.query(paging));
+      const unpaid = all.filter(({ status }) => status !== 'paid');
+      const fitting = firstThatFit(
+        [...unpaid, ...all.filter(({ status }) => status === 'paid')],
+        CACHE_ROW_BYTES['saved.charges'],
+      );
+      // Totals are made from the unpaid charges, so without all of them the copy serves only for pages.
+      if (fitting.length < unpaid.length) return { items: fitting, months: {} };
+      const months = [...new Set([monthOf(today), ...unpaid.map(({ month }) => month)])].map(
+        async (month) => {
+          const { billedCents, counts } = await api.trpc.charges.month.query({ month, limit: 1 });
+          return [month, { billedCents, count: counts.all }] as const;
+        },
+      );
+      return { items: fitting, months: Object.fromEntries(await Promise.all(months)) };
+    },
+  });
+
+export const reviewQueue = (chargeId?: string) =>
+  infiniteQueryOptions({
+    queryKey: [['receipts', 'queue'], { chargeId }],
+    queryFn: ({ pageParam }) => api.trpc.receipts.queue.query({ chargeId, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
   });

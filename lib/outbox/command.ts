@@ -1,26 +1,31 @@
 import type { AppointmentStatus } from '@shared/domain/appointment-state';
-import type { Month } from '@shared/domain/calendar';
-import type { ChargeStatus } from '@shared/domain/charge-state';
+import type { ChargeEventDetail } from '@shared/domain/charge-event';
 import { t } from '@shared/i18n';
-import type { RouterInputs } from '../api';
+import type { RouterInputs, RouterOutputs } from '../api';
 
 /** The part of a charge that a decision changes or that the totals depend on. */
-export interface ChargeFacts {
-  id: string;
-  month: Month;
-  version: number;
-  status: ChargeStatus;
-  amountCents: number;
-  paidCents: number;
-  balanceCents: number;
-  paidAt: string | null;
-  rejectReason: string | null;
-  voidedAt: string | null;
-}
+export type ChargeFacts = Pick<
+  RouterOutputs['charges']['get'],
+  | 'id'
+  | 'month'
+  | 'version'
+  | 'status'
+  | 'amountCents'
+  | 'paidCents'
+  | 'balanceCents'
+  | 'paidAt'
+  | 'lastPaidOn'
+  | 'rejectReason'
+  | 'voidedAt'
+  | 'pendingReceipt'
+>;
 
+/** What a decision does to one charge, worked out when it is made. */
 export interface ChargeEffect {
   before: ChargeFacts;
   after: ChargeFacts;
+  event: ChargeEventDetail;
+  at: string;
 }
 
 /** A session as the command leaves it, which later sessions take their previous note from. */
@@ -38,7 +43,10 @@ type Call<Router extends keyof RouterInputs, Name extends keyof RouterInputs[Rou
 
 export type AppointmentCommand = Call<'appointments', 'change' | 'setNote'> & { session: SessionFacts };
 
-export type ChargeCommand = { procedure: `charges.${string}`; input: object } & { effects: ChargeEffect[] };
+export type ChargeCommand = Call<
+  'charges',
+  'markPaid' | 'markManyPaid' | 'reject' | 'revert' | 'approveReceipt' | 'rejectReceipt' | 'undo'
+> & { effects: ChargeEffect[] };
 
 /** `label` names the change to the user if it is refused. */
 export type Command = (AppointmentCommand | ChargeCommand) & { label: string };

@@ -85,3 +85,14 @@ export async function flush(): Promise<void> {
 
 /** For triggers that nobody waits on: whatever is left stays queued. */
 export const tryFlush = (): Promise<void> => flush().catch(() => undefined);
+
+/**
+ * For a query whose totals get the unsent decisions added. While the answer to one is lost, nobody knows
+ * whether the server's totals hold it already, so none are fetched.
+ */
+export async function flushChargeDecisions(): Promise<void> {
+  if (!useOutbox.getState().entries.some((entry) => isUnsent(entry) && 'effects' in entry)) return;
+  await flush().catch((error: ApiError) => {
+    if (error.offline) throw error;
+  });
+}

@@ -1,7 +1,7 @@
 import { t } from '@shared/i18n';
 import { ApiError, newCommandId } from '../api';
 import { useConnection } from '../api/connection';
-import { dependentsOf, ENTRY_FORMAT, isUnsent, type Command, type Entry } from './command';
+import { dependentsOf, ENTRY_FORMAT, isUnsent, noteIn, type Command, type Entry } from './command';
 import { tryFlush, waiting } from './flush';
 import { editOutbox, useOutbox, type Edit } from './outbox-store';
 
@@ -74,4 +74,10 @@ export function dismiss(id: string): Promise<void> {
     if (!entry) return {};
     return { remove: [entry], put: isUnsent(entry) ? dependentsOf(entry, entries) : [] };
   });
+}
+
+/** What still exists only on this device after a last try to send it. */
+export async function countLostOnSignOut(): Promise<number> {
+  if (useConnection.getState().online) await tryFlush();
+  return useOutbox.getState().entries.filter((entry) => isUnsent(entry) || noteIn(entry)).length;
 }

@@ -1,6 +1,9 @@
 import { procedureOf, queryClient } from '../api/query-client';
 import { applyToAppointment, type Session } from './appointment-overlay';
-import type { Command } from './command';
+import { applyToCharge, applyToQueue, groupEffects, type Effects, type QueuePage } from './charge-overlay';
+import type { ChargeFacts, Command } from './command';
+import { applyToMonth, type MonthPage } from './month-overlay';
+import type { MonthQuery } from './month-view';
 
 /** Maps an answer, or each page of a paged one. */
 function mapPages<Page>(data: unknown, change: (page: Page) => Page): unknown {
@@ -15,13 +18,33 @@ function mapRecords<Item>(data: unknown, change: (item: Item) => Item): unknown 
   );
 }
 
-function rewrite(procedures: string[], change: (data: unknown) => unknown): void {
+function rewrite<Data>(procedures: string[], change: (data: Data, input: unknown) => unknown): void {
   for (const query of queryClient.getQueryCache().getAll()) {
     const { data } = query.state;
     // `setState` keeps the answer's age, by which the screens choose between copies.
     if (data !== undefined && procedures.includes(procedureOf(query.queryKey) ?? ''))
-      query.setState({ data: change(data) });
+      query.setState({ data: change(data as Data, query.queryKey[1]) });
   }
+}
+
+function settleAppointment(command: Command, { id, note }: Session): void {
+  rewrite(['appointments.list', 'appointments.get', 'appointments.mine', 'saved.agenda'], (data) =>
+    mapRecords<Session>(data, (item) => {
+      const settled = applyToAppointment(item, command);
+      // The server may have merged the note with another device's.
+      return item.id === id && item.note !== undefined && note !== undefined ? { ...settled, note } : settled;
+    }),
+  );
+}
+
+function settleCharges(effects: Effects): void {
+  rewrite(['charges.get', 'saved.charges'], (data) =>
+    mapRecords<ChargeFacts>(data, (charge) => applyToCharge(charge, effects)),
+  );
+  rewrite(['receipts.queue'], (data) => mapPages<QueuePage>(data, (page) => applyToQueue(page, effects)));
+  rewrite<{ pages?: MonthPage[] }>(['charges.month'], (data, query) =>
+    data.pages ? { ...data, pages: applyToMonth(data.pages, (query as MonthQuery).month, effects) } : data,
+  );
 }
 
 /**
@@ -29,16 +52,6 @@ function rewrite(procedures: string[], change: (data: unknown) => unknown): void
  * was fetched again, which offline may be days.
  */
 export function settleInCache(command: Command, answer: unknown): void {
-  if ('session' in command) {
-    const { id, note } = answer as Session;
-    rewrite(['appointments.list', 'appointments.get', 'appointments.mine', 'saved.agenda'], (data) =>
-      mapRecords<Session>(data, (item) => {
-        const settled = applyToAppointment(item, command);
-        // The server may have merged the note with another device's.
-        return item.id === id && item.note !== undefined && note !== undefined
-          ? { ...settled, note }
-          : settled;
-      }),
-    );
-  }
+  if ('session' in command) settleAppointment(command, answer as Session);
+  else settleCharges(groupEffects([command]));
 }

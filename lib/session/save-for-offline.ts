@@ -2,12 +2,18 @@ import { SAVE_FOR_OFFLINE } from '@/constants/network';
 import { dayIn } from '@shared/domain/zone';
 import { queryClient, type Me } from '../api';
 import { useConnection } from '../api/connection';
-import { savedAgenda } from '../api/saved-copies';
+import { reviewQueue, savedAgenda, savedCharges } from '../api/saved-copies';
 import { useSessionStore } from './session-store';
 
 /** Each copy is fetched only if it is stale. */
 async function saveCopies({ business }: Me): Promise<void> {
-  if (business) await queryClient.prefetchQuery(savedAgenda(dayIn(new Date(), business.timeZone)));
+  if (!business) return;
+  const today = dayIn(new Date(), business.timeZone);
+  await Promise.all([
+    queryClient.prefetchQuery(savedAgenda(today)),
+    queryClient.prefetchQuery(savedCharges(today)),
+    queryClient.prefetchInfiniteQuery(reviewQueue()),
+  ]);
 }
 
 /**

@@ -14,13 +14,10 @@ export const offline = {
   problemsTitle: 'Alterações não aplicadas',
   willRetry: '{{reason}} O app continua tentando.',
   copyNote: 'Copiar anotação',
-  noteCopied: 'Anotação copiada.',
+  noteCopied: 'Anotação copiada',
   dismiss: 'Entendi',
   discard: 'Descartar',
-  discardNote: {
-    title: 'Descartar a anotação?',
-    message: 'Este texto não foi salvo em outro lugar. Copie antes, se quiser guardá-lo.',
-  },
+  discardNote: 'Descartar esta anotação',
   command: {
     confirm: 'Confirmar: {{subject}}',
     done: 'Marcar como realizado: {{subject}}',

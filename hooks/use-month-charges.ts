@@ -1,0 +1,56 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { api } from '@/lib/api';
+import { flushChargeDecisions } from '@/lib/outbox/flush';
+import { applyToMonth, type ListedCharge, type MonthSummary } from '@/lib/outbox/month-overlay';
+import { holdsWholeMonth, matches, monthFromCopy, type MonthQuery } from '@/lib/outbox/month-view';
+import { useSavedCharges } from './use-charge';
+import { prefersSaved, usePaged, type Paged } from './use-loaded';
+import { useOverlay, type Pending } from './use-overlay';
+
+export type MonthCharge = Pending<ListedCharge>;
+export type MonthCharges = MonthSummary & { items: MonthCharge[] };
+
+/** A month's list and its figures, which cover the whole month whatever the filter. */
+export function useMonthCharges({ month, filter = 'all', search = '' }: MonthQuery): Paged<MonthCharges> {
+  const query = useMemo(() => ({ month, filter, search: search.trim() }), [month, filter, search]);
+  const overlay = useOverlay();
+  const saved = useSavedCharges();
+  const own = useInfiniteQuery({
+    queryKey: [['charges', 'month'], query],
+    async queryFn({ pageParam }) {
+      await flushChargeDecisions();
+      return api.trpc.charges.month.query({ ...query, cursor: pageParam });
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    // The figures stay while another filter of the same month loads.
+    placeholderData: (previous, from) =>
+      (from?.queryKey[1] as MonthQuery)?.month === month ? previous : undefined,
+  });
+  const isOwn = !own.isPlaceholderData;
+  const copy =
+    saved.data &&
+    prefersSaved({ ...own, data: isOwn ? own.data : undefined }, saved) &&
+    (holdsWholeMonth(saved.data, month) || (own.isError && own.data === undefined))
+      ? saved.data
+      : undefined;
+
+  const data = useMemo(() => {
+    const fromCopy = copy && monthFromCopy(copy, query, overlay.effects);
+    const pages = fromCopy ? [fromCopy] : own.data && applyToMonth(own.data.pages, month, overlay.effects);
+    if (!pages?.[0]) return undefined;
+    const rows = new Map(pages.flatMap(({ items }) => items).map((charge) => [charge.id, charge]));
+    // An unsent decision may have moved a charge into this filter.
+    for (const charge of overlay.effects.size > 0 ? (saved.data?.items ?? []) : [])
+      if (overlay.effects.has(charge.id) && !rows.has(charge.id)) rows.set(charge.id, overlay.charge(charge));
+    const items = [...rows.values()].filter(matches(query));
+    return {
+      ...pages[0],
+      items: items.map((charge) => ({ ...charge, pending: overlay.effects.has(charge.id) })),
+    };
+  }, [copy, own.data, saved.data, month, query, overlay]);
+
+  const paged = usePaged(own, data);
+  return { ...paged, hasNextPage: paged.hasNextPage && !copy };
+}

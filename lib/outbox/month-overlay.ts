@@ -1,0 +1,49 @@
+import type { Month } from '@shared/domain/calendar';
+import { FILTER_STATUSES, type ChargeFilter } from '@shared/domain/charge-list';
+import { balanceOf, totalsOf } from '@shared/domain/charge-state';
+import { sumCents } from '@shared/domain/money';
+import type { RouterOutputs } from '../api';
+import { applyToCharge, type Effects } from './charge-overlay';
+import type { ChargeFacts } from './command';
+
+export type MonthPage = RouterOutputs['charges']['month'];
+export type ListedCharge = MonthPage['items'][number];
+export type MonthSummary = Omit<MonthPage, 'items' | 'nextCursor'>;
+
+/** What these charges contribute to a month's figures. */
+export function summaryOf(charges: readonly ChargeFacts[], month: Month): MonthSummary {
+  const own = charges.filter((charge) => charge.month === month);
+  const count = (filter: ChargeFilter): number =>
+    own.filter(({ status }) => FILTER_STATUSES[filter].includes(status)).length;
+  return {
+    totals: totalsOf(own),
+    billedCents: sumCents(own, (charge) => charge.amountCents),
+    counts: { all: own.length, owed: count('owed'), underReview: count('underReview'), paid: count('paid') },
+    arrearsCents: sumCents(charges, (charge) => (charge.month < month ? balanceOf(charge) : 0)),
+  };
+}
+
+/** `figures - less + more`, for every number in the shape of `less`. */
+function shift<Figures>(figures: Figures, less: Figures, more: Figures): Figures {
+  if (typeof less === 'number') return ((figures as number) - less + (more as number)) as Figures;
+  const keys = Object.keys(less as object) as (keyof Figures)[];
+  return Object.fromEntries(keys.map((key) => [key, shift(figures[key], less[key], more[key])])) as Figures;
+}
+
+/**
+ * A month's loaded pages with decisions applied to the rows, and to the first page's figures. Those cover
+ * charges that no page holds, for which the state that the user decided on stands in.
+ */
+export function applyToMonth(pages: MonthPage[], month: Month, effects: Effects): MonthPage[] {
+  if (effects.size === 0) return pages;
+  const listed = new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item]));
+  const before = [...effects].flatMap(
+    ([id, [first]]): ChargeFacts | [] => listed.get(id) ?? first?.before ?? [],
+  );
+  const after = before.map((charge) => applyToCharge(charge, effects));
+  return pages.map((page, index) => ({
+    ...page,
+    ...(index === 0 && shift<MonthSummary>(page, summaryOf(before, month), summaryOf(after, month))),
+    items: page.items.map((item) => applyToCharge(item, effects)),
+  }));
+}
