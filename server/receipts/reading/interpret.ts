@@ -8,7 +8,7 @@ import { isFreeText, layOut, type Cell, type Fragment } from './layout';
 // same words in the middle of a sentence.
 const SUBJECT = String.raw`^\W*(?:(?:comprovante|recibo)(?: d[eoa])? )?(?:(?:seu|sua|o|a) )?(?:(?:pix|pagamento|transferencia|transacao|ted|agendamento|status|situacao|tipo)\W+(?:via |de |do )?){0,3}(?:foi |esta )?`;
 const SCHEDULED = new RegExp(
-  `${SUBJECT}(?:agendad[oa]|programad[oa]|agendamento)\\b(?!\\W*nao\\b)|^\\W*(?:voce agendou|valor agendado)|^\\W*comprovante\\b.{0,40}\\bagenda`,
+  `${SUBJECT}(?:agendad[oa]|programad[oa]|agendamento)\\b(?!\\W*nao\\b)|^\\W*(?:voce agendou|valor agendado|data d[oe] agendamento)|^\\W*comprovante\\b.{0,40}\\bagenda`,
 );
 const SETTLED = new RegExp(
   `^(?!.*agendamento)${SUBJECT}(?:agendad[oa] )?(?:foi )?(?:efetivad|liquidad|concluid|realizad|efetuad|enviad|pag)[oa](?: com sucesso)?\\W*$`,
