@@ -33,3 +33,21 @@ export async function billMonth(pro, month, drafts) {
   if (status !== 200) throw new Error(`Billing ${month} answered ${status}: ${body.message}`);
   return body.created;
 }
+
+/** A client who pays per session, R$ 180 on Tuesdays by default, with their generated sessions by start. */
+export async function enrollPerSession(pro, enrollment = {}) {
+  const enrolled = await enroll(pro, { billingType: 'perSession', amountCents: 18_000, ...enrollment });
+  const range = { from: '2027-01-01', to: '2027-12-31', clientId: enrolled.client.id };
+  return { ...enrolled, sessions: (await pro.api.appointments.list.query(range)).items };
+}
+
+export async function changeSessions(pro, sessions, action) {
+  for (const { id } of sessions) await pro.api.appointments.change.mutate({ id, action });
+}
+
+export async function draftOf(pro, client, month) {
+  const { drafts } = await pro.api.charges.preview.query({ month });
+  return drafts.find((draft) => draft.clientId === client.id);
+}
+
+export const amountsOf = (withLines) => withLines.lines.map((line) => line.amountCents);
