@@ -1,11 +1,12 @@
 import { eq } from 'drizzle-orm';
-import { Router } from 'express';
+import { Router, type Response } from 'express';
 import { receiptFiles } from '@/drizzle/schema';
+import { t } from '@shared/i18n';
 import * as fields from '@shared/schemas/fields';
 import { authenticate } from '../accounts/sign-ins';
 import { writeBusiness } from '../business-write';
 import { only } from '../db/rows';
-import { found } from '../errors';
+import { found, tooFrequent, unavailable } from '../errors';
 import type { Runtime } from '../runtime';
 import { getReceipt } from './coverage';
 import { inspectFile } from './files/inspect';
@@ -14,18 +15,35 @@ import { readUpload } from './upload-form';
 import { WorkerProcess } from './worker/worker-process';
 
 const EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png', 'application/pdf': 'pdf' };
+const UPLOADS_AT_ONCE = 12;
+
+/** Each upload is held in memory until it is answered, so one user may have only so many under way. */
+function uploadLimiter(): (userId: string, response: Response) => void {
+  const underWay = new Map<Response, string>();
+  return (userId, response) => {
+    const own = [...underWay.values()].filter((id) => id === userId);
+    if (own.length >= UPLOADS_AT_ONCE) throw tooFrequent(t('receiptErrors.tooManyAtOnce'), 5);
+    if (response.closed) return;
+    underWay.set(response, userId);
+    response.once('close', () => underWay.delete(response));
+  };
+}
 
 export function receiptRoutes(runtime: Runtime): Router {
   // Not the reader's process, so that an upload never waits for OCR.
   const inspector = new WorkerProcess(runtime.stopping);
+  const admit = uploadLimiter();
   const routes = Router();
 
   routes.post('/receipts', async (request, response) => {
     const caller = await authenticate(runtime, request.headers.authorization);
+    admit(caller.user.id, response);
     const { chargeIds, commandId, content } = await readUpload(request, response);
     // Checked here so that a stranger's file is never opened, and again under the lock.
     const { businessId } = only(await loadOwnCharges(caller.db, chargeIds, caller.user.id));
-    const file = await inspectFile(inspector, content);
+    const file = await inspectFile(inspector, content).catch((error: unknown) => {
+      throw runtime.stopping.aborted ? unavailable(t('receiptErrors.stopping'), 'stopping') : error;
+    });
     const command = { name: 'receipts.upload', id: commandId };
     response.json(
       await writeBusiness(caller, { businessId, command }, (write) =>

@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { request } from 'node:http';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { LIMITS } from '@shared/domain/limits';
 import { refusal } from '@/tests/support/api-user';
 import { issueCharge } from '@/tests/support/billing';
@@ -93,6 +94,17 @@ describe('sending', () => {
     expect((await see(ana)).status).toBe('open');
     await pro.api.charges.void.mutate({ id: ana.id, reason: 'Engano' });
     expect(await parent.upload(ana.id, file)).toMatchObject({ status: 409, body: { reason: 'voided' } });
+  });
+
+  test('one user can hold only so many uploads open', async () => {
+    const headers = { authorization: `Bearer ${parent.token}`, 'content-type': 'multipart/form-data; boundary=x' };
+    const stalled = Array.from({ length: 13 }, () => request(`${server.url}/receipts`, { method: 'POST', headers }));
+    for (const upload of stalled) upload.on('error', () => {}).write('--x\r\n');
+    const probe = async (sender) => (await sender.upload([], Buffer.alloc(0))).status;
+    await vi.waitFor(async () => expect(await probe(parent)).toBe(429), { timeout: 30_000, interval: 200 });
+    expect(await probe(pro)).toBe(400);
+    for (const upload of stalled) upload.destroy();
+    await vi.waitFor(async () => expect(await probe(parent)).toBe(400), 30_000);
   });
 
   test('simultaneous uploads leave one receipt', async () => {

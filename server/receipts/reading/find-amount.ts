@@ -2,7 +2,7 @@ import { parsePositiveAmount } from '@shared/domain/money';
 import { captionOf, heightOf, isCaption, unanimous, type Cell } from './layout';
 
 /** What a figure is, going by the words around it. */
-type Role = 'fee' | 'other' | 'paid' | 'total' | 'value' | 'headline';
+type Role = 'fee' | 'other' | 'unknown' | 'paid' | 'total' | 'value' | 'headline';
 
 interface Figure {
   role: Role;
@@ -23,7 +23,7 @@ const FACE_VALUE = /valor (original|nominal|d[oa] (documento|titulo|boleto|cobra
 const PAID =
   /valor (pago|enviado|transferido|recebido|final|cobrado|agendado|d[oae] (pix|pagamento|transferencia|transacao|operacao|ted|deposito|agendamento))|\b(pagou|enviou|transferiu|agendou|recebeu)\b/;
 const TOTAL = /total|debitado/;
-const VALUE = /\bva[l1i]or\b|quantia|importancia|montante/;
+const VALUE = /\bva[l1i]or\b|quanti?[ao]|importancia|montante/;
 const ANNOUNCEMENT = /\b(pix|pagamento|transferencia|deposito|ted|enviad[oa]s?|pagos?|comprovante)\b/;
 
 function roleByCaption(caption: string): Role | undefined {
@@ -45,9 +45,11 @@ function roleOf(cell: Cell, leadIn: string, rest: string, usualHeight: number): 
   const caption = captionOf(cell, leadIn);
   const named = roleByCaption(caption) ?? roleByCaption(captionBelow(cell));
   if (named) return named;
-  if (/[a-z]{3}/.test(leadIn) || isCaption(cell.before))
-    return ANNOUNCEMENT.test(caption) ? 'headline' : 'other';
-  return ANNOUNCEMENT.test(`${caption} ${rest}`) || heightOf(cell) > 1.3 * usualHeight ? 'headline' : 'other';
+  const isInSentence = /[a-z]{3}/.test(leadIn + rest);
+  const hasCaptionBeside = /[a-z]{3}/.test(leadIn) || isCaption(cell.before);
+  if (ANNOUNCEMENT.test(hasCaptionBeside ? caption : `${caption} ${rest}`)) return 'headline';
+  if (!hasCaptionBeside && heightOf(cell) > 1.3 * usualHeight) return 'headline';
+  return isInSentence ? 'other' : 'unknown';
 }
 
 function toCents(digits: string, exact: boolean): number | null {
@@ -68,7 +70,7 @@ function figuresOf(cell: Cell, exact: boolean, usualHeight: number): Figure[] {
       const role = roleOf(cell, leadIn, cell.folded.slice(from), usualHeight);
       const cutShort = /^[a-z|]\S*\d/.test(cell.folded.slice(from));
       return {
-        role: role === 'headline' && !sign ? 'other' : role,
+        role: ['headline', 'unknown'].includes(role) && !sign ? 'other' : role,
         cents: cutShort ? null : toCents(signed ?? bare, exact),
       };
     },
@@ -79,11 +81,14 @@ function figuresOf(cell: Cell, exact: boolean, usualHeight: number): Figure[] {
  * The amount that reached the payee, or null unless the page leaves one answer.
  * `exact` is for a PDF's own text, where no character is a guess.
  */
-export function findAmount(cells: readonly Cell[], exact: boolean): number | null {
+export function findAmount(cells: readonly Cell[], exact: boolean, hasPixId: boolean): number | null {
   const usualHeight = cells.map(heightOf).sort((a, b) => a - b)[Math.floor(cells.length / 2)] ?? 0;
   const figures = cells.flatMap((cell) => figuresOf(cell, exact, usualHeight));
+  // On the receipt of a Pix, the only figure is its amount, whatever the bank calls it.
+  if (hasPixId && figures.length === 1 && figures[0]!.role === 'unknown') return figures[0]!.cents || null;
+
   const fees = figures.filter(({ role, cents }) => role === 'fee' && cents !== 0);
-  const claims = figures.filter(({ role }) => role !== 'fee' && role !== 'other');
+  const claims = figures.filter(({ role }) => !['fee', 'other', 'unknown'].includes(role));
 
   const includesFee = ({ role, cents }: Figure): boolean =>
     fees.some(

@@ -37,7 +37,7 @@ export function interpret(fragments: readonly Fragment[], exact: boolean): Recei
   if (says(cells, FAILED) || (!endToEndId && says(cells, NOT_PAID_YET)))
     return { ...NOTHING_READ, endToEndId };
 
-  const amountCents = findAmount(cells, exact);
+  const amountCents = findAmount(cells, exact, endToEndId !== null);
   const scheduled = isScheduled(cells);
   if (amountCents === null && endToEndId === null && !scheduled) return NOTHING_READ;
   return { amountCents, paidOn: findDay(cells), endToEndId, scheduled };

@@ -17,6 +17,8 @@ export const receiptErrors = {
     tooManyCharges: 'Um comprovante vale para até {{max}} cobranças.',
     manyBusinesses: 'Um comprovante vale para um só profissional. Envie um para cada.',
   },
+  tooManyAtOnce: 'Há muitos envios em andamento. Espere terminarem e tente de novo.',
+  stopping: 'O servidor está reiniciando. Tente de novo em instantes.',
   decided: 'Este comprovante já foi conferido e não pode mais ser retirado.',
   notSender: 'Só quem enviou o comprovante pode retirá-lo.',
   message: {
