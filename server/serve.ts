@@ -9,6 +9,7 @@ import { embeddedUpkeep } from './jobs/embedded-upkeep';
 import { repeatJobs } from './jobs/timer';
 import { createLog } from './log';
 import { createSmsSender, type SmsSender } from './messages/sms-sender';
+import { startReceiptReader } from './receipts/reader';
 import type { Runtime } from './runtime';
 
 function smsSenderFor({ sms }: Config): SmsSender {
@@ -20,10 +21,15 @@ function smsSenderFor({ sms }: Config): SmsSender {
 }
 
 /** Serves the API, the web app and the jobs until `stopping` aborts, then finishes what is under way. */
-export async function serve(config: Config, { stopping }: { stopping: AbortSignal; demo: boolean }): Promise<void> {
+export async function serve(
+  config: Config,
+  { stopping }: { stopping: AbortSignal; demo: boolean },
+): Promise<void> {
   const stopped = new Promise((resolve) => stopping.addEventListener('abort', resolve));
   const sms = smsSenderFor(config);
-  console.log(config.databaseUrl ? 'Connecting to PostgreSQL…' : `Opening the database in ${config.dataDir}…`);
+  console.log(
+    config.databaseUrl ? 'Connecting to PostgreSQL…' : `Opening the database in ${config.dataDir}…`,
+  );
   const store = await openStore(config);
   try {
     const runtime: Runtime = {
@@ -36,6 +42,7 @@ export async function serve(config: Config, { stopping }: { stopping: AbortSigna
     };
     const app = await createApp(runtime, config);
     await runDueJobs(runtime);
+    await startReceiptReader(runtime);
     const listener = await listen(app, config);
     const stopJobs = repeatJobs(runtime, { ...DUE_JOBS, ...(!config.databaseUrl && embeddedUpkeep()) });
 
