@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { cx } from '@/components/ui/cx';
+import { KeyboardScroll } from '@/components/ui/keyboard-scroll';
+
+export interface ScreenProps {
+  /** False when the content is a List or PagedList, which scrolls and pads itself. */
+  scroll?: boolean;
+  /** Stays in sight under the content, above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+interface FrameProps extends ScreenProps {
+  header: ReactNode;
+  column: string;
+  /** The tab bar already keeps clear of the home bar. */
+  aboveTabs?: boolean;
+}
+
+/** What every screen shares: safe areas, the keyboard, the content column and the footer. */
+export function Screen({ header, column, aboveTabs, scroll = true, footer, children }: FrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const bottom = aboveTabs ? 0 : insets.bottom;
+  return (
+    // Edge-to-edge Android does not resize for the keyboard, so it pads as iOS does.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} className="flex-1">
+      <View role="main" className="flex-1 bg-page" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: footer ? 0 : bottom }}>
+        <View className={column}>{header}</View>
+        <View className="flex-1">
+          {scroll ? <KeyboardScroll className={cx(column, 'grow gap-3 pb-6 pt-1')}>{children}</KeyboardScroll> : children}
+        </View>
+        {footer ? (
+          <View className="border-t border-border bg-card" style={{ paddingBottom: bottom }}>
+            <View className={cx(column, 'gap-2 py-3')}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

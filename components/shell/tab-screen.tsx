@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { COLUMN } from '@/components/ui/theme';
+import { Screen, type ScreenProps } from './screen';
+
+interface TabScreenProps extends ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Round IconButtons, the main one filled. */
+  actions?: ReactNode;
+}
+
+export function TabScreen({ title, subtitle, actions, ...screen }: TabScreenProps): ReactElement {
+  return (
+    <Screen
+      {...screen}
+      aboveTabs
+      column={COLUMN}
+      header={
+        <View className="gap-2 pb-2 pt-3">
+          <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-2">
+            <View className="shrink">
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+            </View>
+            <View className="flex-row items-center gap-2">{actions}</View>
+          </View>
+        </View>
+      }
+    />
+  );
+}

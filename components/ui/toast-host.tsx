@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, Text, View } from 'react-native';
+import FlashMessage, { hideMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ToastMessage } from '@/lib/toast';
+import { cx } from './cx';
+import { Icon } from './icon';
+import { FORM_COLUMN } from './theme';
+import { Touchable } from './touchable';
+
+// Clear of the tab bar and of a screen's footer.
+const BOTTOM_CLEARANCE = 88;
+
+function Toast({ message: { message, type, onUndo } }: { message: ToastMessage }): ReactElement {
+  const { t } = useTranslation();
+  const failed = type === 'danger';
+  return (
+    <View className={FORM_COLUMN}>
+      <View role="alert" className={cx('min-h-12 flex-row items-center gap-2.5 rounded-control pl-3.5 pr-1', failed ? 'bg-error-text' : 'bg-ink')}>
+        <Icon name={failed ? 'alert-circle' : 'checkmark-circle'} tone="onPrimary" />
+        <Text className="flex-1 py-3 font-semibold text-base text-on-primary">{message}</Text>
+        <Touchable
+          aria-label={t(onUndo ? 'common.undo' : 'common.close')}
+          className="min-h-11 min-w-11 items-center justify-center px-3"
+          onPress={() => {
+            hideMessage();
+            onUndo?.();
+          }}
+        >
+          {onUndo ? (
+            <Text className="font-bold text-base text-on-primary underline">{t('common.undo')}</Text>
+          ) : (
+            <Icon name="close" size={18} tone="onPrimary" />
+          )}
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+function PlacedToast({ message }: { message: ToastMessage }): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={{ marginTop: message.position === 'top' ? top + 8 : 0 }}>
+      <Toast message={message} />
+    </View>
+  );
+}
+
+export function ToastHost(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <FlashMessage
+      position={{ bottom: bottom + BOTTOM_CLEARANCE, left: 0, right: 0 }}
+      // The library animates only with the native driver, which browsers lack.
+      animated={Platform.OS !== 'web'}
+      MessageComponent={PlacedToast}
+    />
+  );
+}

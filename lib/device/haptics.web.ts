@@ -1,0 +1,3 @@
+const still = (): void => {};
+
+export const haptics = { tap: still, success: still, error: still };

@@ -1,0 +1,18 @@
+import regular from '@fontsource/inter/files/inter-latin-400-normal.woff2';
+import semiBold from '@fontsource/inter/files/inter-latin-600-normal.woff2';
+import bold from '@fontsource/inter/files/inter-latin-700-normal.woff2';
+import extraBold from '@fontsource/inter/files/inter-latin-800-normal.woff2';
+import { FontDisplay, useFonts } from 'expo-font';
+
+const swapped = (uri: string) => ({ uri, display: FontDisplay.SWAP });
+
+/** Browsers get the Latin subset, and draw with the system's font until it arrives. */
+export function useFontsReady(): boolean {
+  useFonts({
+    'Inter-Regular': swapped(regular),
+    'Inter-SemiBold': swapped(semiBold),
+    'Inter-Bold': swapped(bold),
+    'Inter-ExtraBold': swapped(extraBold),
+  });
+  return true;
+}
