@@ -17,5 +17,5 @@ export const SAVE_FOR_OFFLINE = {
   /** How long the screens must have been idle. */
   quietMs: 1_500,
   /** The rest after a download, as a multiple of its duration, so a large business or a slow line is spared. */
-  restFactor: 10,
+  restFactor: 20,
 };

@@ -49,6 +49,7 @@ export function saveForOffline(): () => void {
     if (!saving) schedule();
     else if (event.action.type === 'invalidate') changedWhileSaving = true;
   });
+  schedule();
   return () => {
     clearTimeout(timer);
     unsubscribe();

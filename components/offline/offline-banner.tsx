@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Notice } from '@/components/ui/notice';
+import { useOnline } from '@/hooks/use-online';
+import { useProblems, useUnsentCount } from '@/hooks/use-outbox';
+import { ProblemsSheet } from './problems-sheet';
+
+/** Says that the screen shows saved data, and keeps refused changes in sight until they are dismissed. */
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const unsent = useUnsentCount();
+  const problems = useProblems();
+  const [reviewing, setReviewing] = useState(false);
+  if (reviewing && problems.length === 0) setReviewing(false);
+  if (online && problems.length === 0) return null;
+
+  return (
+    <View aria-live="polite" className="gap-2 pb-2">
+      {!online && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          title={t('offline.banner')}
+          detail={unsent > 0 ? t('offline.unsent', { count: unsent }) : undefined}
+        />
+      )}
+      {problems.length > 0 && (
+        <Notice
+          tone="error"
+          title={t('offline.problems', { count: problems.length })}
+          actionLabel={t('offline.review')}
+          onPress={() => setReviewing(true)}
+        />
+      )}
+      {reviewing && <ProblemsSheet problems={problems} onClose={() => setReviewing(false)} />}
+    </View>
+  );
+}
