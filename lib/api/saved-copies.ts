@@ -11,7 +11,7 @@ export type Appointment = RouterOutputs['appointments']['get'];
 const DAYS_AHEAD = 14;
 
 /** Stored before anything else, never dropped for being unused, and fetched again mostly on a change. */
-const KEPT = { meta: { offline: true }, gcTime: Infinity, staleTime: 3_600_000 };
+export const KEPT = { meta: { offline: true }, gcTime: Infinity, staleTime: 3_600_000 };
 
 interface Page<Item> {
   items: Item[];

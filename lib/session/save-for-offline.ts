@@ -1,18 +1,42 @@
+import { createTRPCQueryUtils } from '@trpc/react-query';
 import { SAVE_FOR_OFFLINE } from '@/constants/network';
+import type { Day } from '@shared/domain/calendar';
 import { dayIn } from '@shared/domain/zone';
-import { queryClient, type Me } from '../api';
+import { api, queryClient, type Me } from '../api';
 import { useConnection } from '../api/connection';
-import { reviewQueue, savedAgenda, savedCharges } from '../api/saved-copies';
+import { KEPT, reviewQueue, savedAgenda, savedCharges } from '../api/saved-copies';
 import { useSessionStore } from './session-store';
 
-/** Each copy is fetched only if it is stale. */
-async function saveCopies({ business }: Me): Promise<void> {
-  if (!business) return;
-  const today = dayIn(new Date(), business.timeZone);
+const cached = createTRPCQueryUtils({ client: api.trpc, queryClient });
+
+/** The first pages of a list, under the key that its screen uses. */
+const FIRST_PAGES = {
+  ...KEPT,
+  pages: 2,
+  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
+};
+
+async function saveOwnDebts(): Promise<void> {
+  await cached.charges.mine.prefetchInfinite({}, FIRST_PAGES);
+  const debts = cached.charges.mine.getInfiniteData({})?.pages[0]?.items ?? [];
+  await Promise.all(debts.map(({ id }) => cached.charges.get.prefetch({ id }, KEPT)));
+}
+
+async function saveBusiness(today: Day): Promise<void> {
   await Promise.all([
     queryClient.prefetchQuery(savedAgenda(today)),
     queryClient.prefetchQuery(savedCharges(today)),
-    queryClient.prefetchInfiniteQuery(reviewQueue()),
+    queryClient.prefetchInfiniteQuery({ ...reviewQueue(), ...KEPT }),
+    cached.charges.debtors.prefetchInfinite({}, FIRST_PAGES),
+  ]);
+}
+
+/** Each copy is fetched only if it is stale. */
+async function saveCopies({ business }: Me): Promise<void> {
+  await Promise.all([
+    cached.appointments.mine.prefetchInfinite({}, FIRST_PAGES),
+    saveOwnDebts(),
+    business && saveBusiness(dayIn(new Date(), business.timeZone)),
   ]);
 }
 
