@@ -13,6 +13,10 @@ export { network } from './fake-network';
 // Answers come from a real database, on a machine that may be busy.
 configure({ asyncUtilTimeout: 20_000 });
 
+// They also come in real time, so React's advice to wrap each update in `act` cannot be followed.
+const logError = console.error;
+console.error = (...args) => String(args[0]).includes('not wrapped in act') || logError(...args);
+
 /** Launches the whole app at `path`, signed in as `as` (a user of the fake backend) if given. */
 export async function renderApp(path = '/', { as } = {}) {
   if (as) await storeSignIn(as);
