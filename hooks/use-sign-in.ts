@@ -1,10 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { api, type ApiError } from '@/lib/api';
+import type { SentCode } from '@/lib/api/client';
 import { deleteAccount, signIn } from '@/lib/session';
 
 const meta = { refresh: false };
 
-export function useRequestCode(): UseMutationResult<void, ApiError, { phone: string }> {
+export function useRequestCode(): UseMutationResult<SentCode, ApiError, { phone: string }> {
   return useMutation({ mutationFn: ({ phone }) => api.requestCode(phone), meta });
 }
 

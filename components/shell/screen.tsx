@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '@/components/offline/offline-banner';
 import { cx } from '@/components/ui/cx';
 import { KeyboardScroll } from '@/components/ui/keyboard-scroll';
 
@@ -20,16 +21,39 @@ interface FrameProps extends ScreenProps {
 }
 
 /** What every screen shares: safe areas, the keyboard, the content column and the footer. */
-export function Screen({ header, column, aboveTabs, scroll = true, footer, children }: FrameProps): ReactElement {
+export function Screen({
+  header,
+  column,
+  aboveTabs,
+  scroll = true,
+  footer,
+  children,
+}: FrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottom = aboveTabs ? 0 : insets.bottom;
   return (
     // Edge-to-edge Android does not resize for the keyboard, so it pads as iOS does.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} className="flex-1">
-      <View role="main" className="flex-1 bg-page" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: footer ? 0 : bottom }}>
-        <View className={column}>{header}</View>
+      <View
+        role="main"
+        className="flex-1 bg-page"
+        style={{
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingBottom: footer ? 0 : bottom,
+        }}
+      >
+        <View className={column}>
+          {header}
+          <OfflineBanner />
+        </View>
         <View className="flex-1">
-          {scroll ? <KeyboardScroll className={cx(column, 'grow gap-3 pb-6 pt-1')}>{children}</KeyboardScroll> : children}
+          {scroll ? (
+            <KeyboardScroll className={cx(column, 'grow gap-3 pb-6 pt-1')}>{children}</KeyboardScroll>
+          ) : (
+            children
+          )}
         </View>
         {footer ? (
           <View className="border-t border-border bg-card" style={{ paddingBottom: bottom }}>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { COLUMN } from '@/components/ui/theme';
+import { ModeBar } from './mode-bar';
 import { Screen, type ScreenProps } from './screen';
 
 interface TabScreenProps extends ScreenProps {
@@ -19,6 +20,7 @@ export function TabScreen({ title, subtitle, actions, ...screen }: TabScreenProp
       column={COLUMN}
       header={
         <View className="gap-2 pb-2 pt-3">
+          <ModeBar />
           <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-2">
             <View className="shrink">
               <Text role="heading" variant="title">

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { asApiError } from '@/lib/api';
 import { EmptyState } from './empty-state';
 import { Spinner } from './spinner';
 
@@ -20,8 +21,10 @@ interface QueryStateProps<Data> {
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.data !== undefined) return children?.(query.data);
-  if (query.fetchStatus === 'paused') {
-    return <EmptyState icon="cloud-offline-outline" title={t('common.offline')} detail={t('common.offlineHint')} />;
+  if (query.error && asApiError(query.error).offline) {
+    return (
+      <EmptyState icon="cloud-offline-outline" title={t('common.offline')} detail={t('common.offlineHint')} />
+    );
   }
   if (!query.error || query.fetchStatus === 'fetching') return <Spinner />;
   return (

@@ -21,11 +21,17 @@ export interface DownloadedFile {
   fileName: string | undefined;
 }
 
+export interface SentCode {
+  phone: string;
+  resendInSeconds: number;
+  delivery: 'sms' | 'terminal';
+}
+
 /** Everything that the app asks of the backend. Every failure is an ApiError. */
 export interface ApiClient {
   trpc: TRPCClient<AppRouter>;
   checkHealth(): Promise<void>;
-  requestCode(phone: string): Promise<void>;
+  requestCode(phone: string): Promise<SentCode>;
   verifyCode(phone: string, code: string): Promise<{ token: string; user: User }>;
   signOut(token: string): Promise<void>;
   deleteAccount(): Promise<void>;
@@ -90,7 +96,7 @@ export function createApiClient(settings: ApiSettings): ApiClient {
   return {
     trpc: createTRPCClient<AppRouter>({ links: [apiErrorLink, batchLink] }),
     checkHealth: async () => void (await send({ method: 'GET', path: '/health', token: null })),
-    requestCode: async (phone) => void (await send({ ...post('/auth/sms/request', { phone }), token: null })),
+    requestCode: (phone) => ask({ ...post('/auth/sms/request', { phone }), token: null }),
     verifyCode: (phone, code) => ask({ ...post('/auth/sms/verify', { phone, code }), token: null }),
     signOut: async (token) => void (await send({ ...post('/auth/sign-out', {}), token })),
     deleteAccount: async () => void (await send({ method: 'DELETE', path: '/account' })),

@@ -1,1 +1,41 @@
-export const auth = {} as const;
+export const auth = {
+  tagline: 'Agenda e mensalidades em um só lugar',
+  expired: 'Sua sessão terminou. Entre de novo para continuar.',
+  phone: {
+    title: 'Entre com seu celular',
+    hint: 'Enviamos um código por SMS. Não precisa de senha.',
+    label: 'Celular com DDD',
+    submit: 'Receber código',
+    ninthDigitTitle: 'Este é o seu número?',
+    ninthDigitMessage: 'Faltava o nono dígito. O código vai para {{phone}}.',
+    ninthDigitConfirm: 'Sim, enviar',
+    ninthDigitCancel: 'Corrigir',
+  },
+  code: {
+    title: 'Digite o código',
+    sentTo: 'Enviamos um SMS para',
+    printedFor: 'Este servidor não envia SMS. Veja no terminal dele o código de',
+    label: 'Código de 6 dígitos',
+    resendIn: 'Reenviar em {{seconds}} s',
+    resend: 'Reenviar código',
+    changeNumber: 'Trocar número',
+  },
+  name: {
+    title: 'Como você se chama?',
+    hint: 'Seus clientes e profissionais veem este nome.',
+    label: 'Seu nome',
+  },
+  setup: {
+    title: 'Seu negócio',
+    intro: 'Poucas respostas e sua agenda está pronta. Tudo pode ser mudado depois, em Ajustes.',
+    name: 'Nome do negócio',
+    nameHint: 'É o nome que seus clientes veem nas cobranças.',
+    duration: 'Duração padrão (minutos)',
+    instructions: 'Instruções de pagamento',
+    instructionsExample: 'Ex.: Pix para (11) 98765-4321',
+    instructionsHint: 'Aparecem em cada cobrança. Em Ajustes, cadastre sua chave Pix para gerar o QR code.',
+    timeZone: 'Fuso horário',
+    submit: 'Criar meu negócio',
+  },
+  starting: 'O app precisa de conexão para abrir pela primeira vez. Ele tenta de novo sozinho.',
+} as const;

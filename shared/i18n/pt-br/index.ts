@@ -15,6 +15,7 @@ import { receipts } from './receipts';
 import { schedule } from './schedule';
 import { signIn } from './sign-in';
 import { widgets } from './widgets';
+import { zones } from './zones';
 
 export const ptBR = {
   account,
@@ -34,4 +35,5 @@ export const ptBR = {
   schedule,
   signIn,
   widgets,
+  zones,
 } as const;

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { SignedInStack } from '@/components/shell/signed-in-stack';
+
+export default function AccountLayout(): ReactElement {
+  return <SignedInStack />;
+}

@@ -1,0 +1,42 @@
+import '../global.css';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { DataProvider } from '@/components/offline/data-provider';
+import { BackgroundServices } from '@/components/shell/background-services';
+import { OverlayHost } from '@/components/ui/overlay';
+import { useColors } from '@/components/ui/theme';
+import { ToastHost } from '@/components/ui/toast-host';
+import { useSession } from '@/hooks/use-session';
+import { useFontsReady } from '@/lib/fonts';
+import { DefaultTheme, Stack, ThemeProvider } from '@/lib/navigation';
+import { i18n } from '@shared/i18n';
+
+export default function RootLayout(): ReactElement | null {
+  const fontsReady = useFontsReady();
+  const { page } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+  const { status } = useSession();
+  if (!fontsReady) return null;
+  return (
+    <I18nextProvider i18n={i18n}>
+      <DataProvider>
+        <ThemeProvider value={theme}>
+          <StatusBar style="auto" />
+          <Stack
+            screenOptions={({ route }) => ({
+              headerShown: false,
+              animation: route.name === '(account)' ? 'default' : 'fade',
+            })}
+          />
+          {status === 'signedIn' && <BackgroundServices />}
+          <OverlayHost />
+          <ToastHost />
+        </ThemeProvider>
+      </DataProvider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,49 @@
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useMode, useSession } from '@/hooks/use-session';
+import { Redirect, Stack, useFocusEffect, useUnstableGlobalHref } from '@/lib/navigation';
+import { rememberIntendedScreen } from '@/lib/session/intended-screen';
+import type { Mode } from '@shared/domain/business';
+import { Starting } from './starting';
+
+const FORM_ROUTE = /-form$|^(new|edit)-|^business-setup$|^send-receipt$/;
+
+/** Being on one side's screens is what makes it the last mode used. */
+function Side({ mode }: { mode: Mode }): null {
+  const { mode: current, setMode } = useMode();
+  useFocusEffect(
+    useCallback(() => {
+      if (current !== mode) setMode(mode);
+    }, [current, mode, setMode]),
+  );
+  return null;
+}
+
+/** The screens of one side, or of both without a `mode`. Anyone else is sent to what they still have to do. */
+export function SignedInStack({ mode }: { mode?: Mode }): ReactElement {
+  const { status, needsName, hasBusiness } = useSession();
+  const href = useUnstableGlobalHref();
+  const [openedAt] = useState(href);
+  const ready = status === 'signedIn' && !needsName;
+  // Only a link that arrives before sign-in is kept: after a sign-out, the next user starts at home.
+  const wasReady = useRef(false);
+  useEffect(() => {
+    wasReady.current ||= ready;
+    rememberIntendedScreen(wasReady.current ? undefined : openedAt);
+  }, [ready, openedAt]);
+
+  if (status === 'loading') return <Starting />;
+  if (status === 'signedOut') return <Redirect href="/sign-in" />;
+  if (needsName) return <Redirect href="/name" />;
+  if (mode === 'pro' && !hasBusiness) return <Redirect href="/sessions" />;
+  return (
+    <>
+      {mode && <Side mode={mode} />}
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: FORM_ROUTE.test(route.name) ? 'slide_from_bottom' : 'default',
+        })}
+      />
+    </>
+  );
+}
