@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { copyText } from '@/lib/device/clipboard';
+import { haptics } from '@/lib/device/haptics';
+import { toast } from '@/lib/toast';
+import type { PixAccount } from '@shared/domain/business';
+import { formatMoney } from '@shared/domain/money';
+import { pixCode } from '@shared/domain/pix-code';
+import { formatPixKey } from '@shared/domain/pix-key';
+import { t as translate } from '@shared/i18n';
+
+const QR_SIZE = 116;
+const PANEL = 'gap-3 rounded-control bg-primary-tint p-3';
+
+async function copy(text: string, confirmation: string): Promise<void> {
+  if (!(await copyText(text))) return toast.error(translate('receipts.pix.notCopied'));
+  haptics.success();
+  toast.success(confirmation);
+}
+
+function Instructions({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-0.5">
+      <Text variant="meta">{t('receipts.pix.instructions')}</Text>
+      <Text selectable>{text}</Text>
+    </View>
+  );
+}
+
+function PixPayment({
+  pix,
+  amountCents,
+  instructions,
+}: {
+  pix: PixAccount;
+  amountCents: number;
+  instructions: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const code = pixCode(pix, amountCents);
+  const amount = formatMoney(amountCents);
+  const key = formatPixKey(pix);
+  return (
+    <>
+      <View className={PANEL}>
+        <View className="flex-row flex-wrap items-center justify-center gap-3">
+          {/* Black on white with a margin in the dark too, or bank apps will not scan it. */}
+          <View
+            accessible
+            role="img"
+            aria-label={t('receipts.pix.qr', { amount })}
+            className="rounded-chip bg-white p-2.5"
+          >
+            <QRCode value={code} size={QR_SIZE} ecl="L" />
+          </View>
+          <View className="shrink grow basis-[8rem] gap-1">
+            <Touchable
+              aria-label={t('receipts.pix.copyKey', { key })}
+              onPress={() => copy(pix.key, t('receipts.pix.keyCopied'))}
+              className="min-h-11 justify-center gap-0.5"
+            >
+              <View className="flex-row items-center gap-1.5">
+                <Text variant="meta" className="shrink">
+                  {t('receipts.pix.key', { type: t(`receipts.pixKey.type.${pix.keyType}`) })}
+                </Text>
+                <Icon name="copy-outline" size={14} />
+              </View>
+              <Text variant="label" weight="bold">
+                {key}
+              </Text>
+              <Text variant="meta">{pix.name}</Text>
+            </Touchable>
+            <Text variant="meta">{t('receipts.pix.howTo')}</Text>
+          </View>
+        </View>
+        {instructions ? <Instructions text={instructions} /> : null}
+      </View>
+      <Button
+        variant="secondary"
+        icon="copy-outline"
+        label={t('receipts.pix.copyCode')}
+        onPress={() => copy(code, t('receipts.pix.codeCopied', { amount }))}
+      />
+    </>
+  );
+}
+
+interface PixBlockProps {
+  payee: { name: string; paymentInstructions: string; pix: PixAccount | null };
+  /** Above zero. */
+  amountCents: number;
+}
+
+/** How to pay an amount: by Pix when the professional has a key, and by their instructions. */
+export function PixBlock({ payee, amountCents }: PixBlockProps): ReactElement {
+  const { t } = useTranslation();
+  const instructions = payee.paymentInstructions.trim();
+  return (
+    <View className="gap-2.5">
+      {payee.pix ? (
+        <PixPayment pix={payee.pix} amountCents={amountCents} instructions={instructions} />
+      ) : (
+        <>
+          <View className={PANEL}>
+            <Instructions text={instructions || t('receipts.pix.ask', { name: payee.name })} />
+          </View>
+          {instructions ? (
+            <Button
+              variant="secondary"
+              icon="copy-outline"
+              label={t('receipts.pix.copyInstructions')}
+              onPress={() => copy(instructions, t('receipts.pix.instructionsCopied'))}
+            />
+          ) : null}
+        </>
+      )}
+    </View>
+  );
+}
