@@ -1,3 +1,4 @@
+import { formatPhone } from '@shared/domain/phone';
 import { loadSecret } from './accounts/secret';
 import type { Config } from './config';
 import { openStore } from './db/open-store';
@@ -23,7 +24,7 @@ function smsSenderFor({ sms }: Config): SmsSender {
 /** Serves the API, the web app and the jobs until `stopping` aborts, then finishes what is under way. */
 export async function serve(
   config: Config,
-  { stopping }: { stopping: AbortSignal; demo: boolean },
+  { stopping, demo }: { stopping: AbortSignal; demo: boolean },
 ): Promise<void> {
   const stopped = new Promise((resolve) => stopping.addEventListener('abort', resolve));
   const sms = smsSenderFor(config);
@@ -40,12 +41,14 @@ export async function serve(
       secret: await loadSecret(store.db),
       stopping,
     };
+    const demoPeople = demo ? await (await import('./demo/seed')).seedDemo(runtime) : [];
     const app = await createApp(runtime, config);
     await runDueJobs(runtime);
     await startReceiptReader(runtime);
     const listener = await listen(app, config);
-    const stopJobs = repeatJobs(runtime, { ...DUE_JOBS, ...(!config.databaseUrl && embeddedUpkeep()) });
+    const stopJobs = repeatJobs(runtime, { ...DUE_JOBS, ...(!config.databaseUrl && embeddedUpkeep(config.dataDir)) });
 
+    for (const { phone, who } of demoPeople) console.log(`Sign in with ${formatPhone(phone)} as ${who}.`);
     if (!sms.hasGateway) console.log('No SMS is sent: sign-in codes are printed here.');
     console.log(`Mês Certo is ready at ${listener.url}`);
 

@@ -8,6 +8,8 @@ const EVERY_FIVE_MINUTES = '*/5 * * * *';
 export function repeatJobs(runtime: Runtime, jobs: Jobs): () => Promise<void> {
   let round = Promise.resolve();
   const timer = new Cron(EVERY_FIVE_MINUTES, { protect: true }, () => (round = runDueJobs(runtime, jobs)));
+  // At once too, so that a server that is only ever up for minutes still gets its upkeep and backup.
+  void timer.trigger();
   return () => {
     timer.stop();
     return round;

@@ -1,0 +1,63 @@
+import { sql } from 'drizzle-orm';
+import { users } from '@/drizzle/schema';
+import { isKnownSchema, migrate, readMigrations, type Migration } from '../db/migrations';
+import { queryRows } from '../db/raw-query';
+import type { Database } from '../db/store';
+import { OperatorError } from '../errors';
+import { batchesOf, newerBackup, verifyBackupFile } from './backup-file';
+import { tablesParentsFirst } from './tables';
+
+export interface CheckedBackup {
+  path: string;
+  /** How many migrations its database had. */
+  version: number;
+}
+
+/** Refuses a damaged or newer file. Needs no database, so none is created for a bad file. */
+export async function checkBackup(path: string): Promise<CheckedBackup> {
+  const hashes = await verifyBackupFile(path);
+  if (!isKnownSchema(hashes, readMigrations())) throw newerBackup(path);
+  return { path, version: hashes.length };
+}
+
+async function continueSequences(tx: Database, tables: Set<string>): Promise<void> {
+  const columns = await queryRows<{ table: string; column: string }>(
+    tx,
+    sql`select table_name::text as table, column_name::text as column from information_schema.columns
+        where table_schema = current_schema() and is_identity = 'YES'`,
+  );
+  for (const { table, column } of columns.filter((each) => tables.has(each.table))) {
+    await tx.execute(sql`
+      select setval(pg_get_serial_sequence(${table}, ${column}), max(${sql.identifier(column)}))
+      from ${sql.identifier(table)}`);
+  }
+}
+
+/** In one transaction: rebuilds the backup's own schema, loads its rows, then migrates them to today's. */
+export async function restore(
+  db: Database,
+  { path, version }: CheckedBackup,
+  { onProgress, migrations = readMigrations() }: { onProgress?: (table: string) => void; migrations?: Migration[] } = {},
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    await tx.execute(sql`lock table ${users}`);
+    if ((await tx.select().from(users).limit(1)).length > 0) {
+      throw new OperatorError('Restore needs an empty database, and this one has accounts. Nothing was changed.');
+    }
+    await tx.execute(sql`drop table ${sql.join(tablesParentsFirst(), sql`, `)}, drizzle.__drizzle_migrations`);
+    await migrate(tx, migrations.slice(0, version));
+
+    const filled = new Set<string>();
+    for await (const { table, rows } of batchesOf(path)) {
+      onProgress?.(table);
+      filled.add(table);
+      const name = sql.identifier(table);
+      await tx.execute(sql`
+        insert into ${name} overriding system value
+        select * from json_populate_recordset(null::${name}, ${rows}::text::json)`);
+    }
+    await continueSequences(tx, filled);
+    await migrate(tx, migrations);
+  });
+  await db.execute(sql`analyze`);
+}
