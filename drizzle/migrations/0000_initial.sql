@@ -241,7 +241,7 @@ CREATE TABLE "enrollments" (
 	"end_date" date,
 	"terms" jsonb NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
-	"generated_through" date,
+	"generated_through" date NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

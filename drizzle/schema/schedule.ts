@@ -30,7 +30,7 @@ export const enrollments = pgTable(
     terms: jsonb().$type<TermsHistory>().notNull(),
     /** Only the top-up reads this; billing goes by the dates. */
     active: boolean().notNull().default(true),
-    generatedThrough: day(),
+    generatedThrough: day().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.businessId), index().on(table.clientId), index().on(table.serviceId)],

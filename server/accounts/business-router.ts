@@ -1,12 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { businesses } from '@/drizzle/schema';
 import { BUSINESS_DEFAULTS } from '@shared/domain/business';
-import { DEFAULT_TIME_ZONE } from '@shared/domain/zone';
+import { dayIn, DEFAULT_TIME_ZONE } from '@shared/domain/zone';
 import { t } from '@shared/i18n';
 import { businessCreate, businessUpdate } from '@shared/schemas/account';
 import { announceToClients } from '../clients/linking';
 import { only } from '../db/rows';
 import { badInput, conflict } from '../errors';
+import { rezoneSchedule } from '../schedule/editing';
 import { ownerProcedure, router, userProcedure } from '../trpc';
 
 export const businessRouter = router({
@@ -40,6 +41,8 @@ export const businessRouter = router({
           .where(eq(businesses.id, business.id))
           .returning(),
       );
+      if (saved.timeZone !== business.timeZone)
+        await rezoneSchedule({ ...write, business: saved, today: dayIn(write.now, saved.timeZone) });
       await announceToClients(tx, business.id);
       return saved;
     }),

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { appointments, clients, type Appointment, type Client } from '@/drizzle/schema';
 import { obstacleTo, statusAfter, type AppointmentAction } from '@shared/domain/appointment-state';
-import { formatWhen } from '@shared/domain/session-format';
+import { explainObstacle, formatWhen } from '@shared/domain/session-format';
 import { fitsWorkingHours } from '@shared/domain/slots';
 import { t } from '@shared/i18n';
 import type { AppointmentChange, AppointmentMove } from '@shared/schemas/schedule';
@@ -52,12 +52,9 @@ function requireAllowed(
   session: Appointment,
   action: AppointmentAction,
 ): void {
-  const { cancelWindowHours } = business;
-  const obstacle = obstacleTo(action, { ...session, cancelWindowHours }, actor, now);
-  if (obstacle === 'status') throw conflict(t(`schedule.errors.status.${session.status}`), obstacle);
-  if (obstacle === 'role') throw conflict(t('schedule.errors.role'), obstacle);
-  if (obstacle === 'window')
-    throw conflict(t('schedule.errors.window', { count: cancelWindowHours }), obstacle);
+  const facts = { ...session, cancelWindowHours: business.cancelWindowHours };
+  const obstacle = obstacleTo(action, facts, actor, now);
+  if (obstacle) throw conflict(explainObstacle(obstacle, facts), obstacle);
 }
 
 export function statusChange({ action, seenStart }: AppointmentChange): Change {

@@ -48,7 +48,7 @@ async function slotsNotYetGenerated(
       ),
     );
   return rows.flatMap(({ enrollment, ...details }) => {
-    const next = addDays(enrollment.generatedThrough ?? firstDay, 1);
+    const next = addDays(enrollment.generatedThrough, 1);
     return occurrencesBetween(enrollment, next > firstDay ? next : firstDay, lastDay)
       .map((occurrence) => ({
         id: null,

@@ -12,20 +12,21 @@ import { announceChange } from '../messages/announce';
 import { getBookableClient, getBookableService } from './bookable';
 import { busyBetween } from './clashes';
 import { getEnrollment, type EnrollmentView } from './enrollment-views';
-import { insertSessions, sessionsFor, type GeneratedSession, type Regenerated } from './generation';
+import { insertSessions, sessionsFor, type GeneratedSession } from './generation';
 
 export interface SavedEnrollment extends EnrollmentView {
   createdCount: number;
+  /** Coming sessions that an edit left as they were, though the new slots or dates do not call for them. */
   keptCount: number;
   /** New sessions that share their time with another. They were created all the same. */
   clashes: { appointmentId: string; start: Date; clientName: string }[];
 }
 
-function requireOrdered({ startDate, endDate }: EnrollmentDates): void {
+export function requireOrdered({ startDate, endDate }: EnrollmentDates): void {
   if (endDate !== null && endDate < startDate) throw badInput(t('schedule.errors.endBeforeStart'), 'endDate');
 }
 
-function runsOn(today: Day, { endDate }: EnrollmentDates): boolean {
+export function runsOn(today: Day, { endDate }: EnrollmentDates): boolean {
   return endDate === null || endDate >= today;
 }
 
@@ -42,10 +43,10 @@ async function findClashes(
   });
 }
 
-async function report(
+export async function reportSaved(
   write: BusinessWrite,
   id: string,
-  { added, keptCount }: Pick<Regenerated, 'added' | 'keptCount'>,
+  { added, keptCount }: { added: GeneratedSession[]; keptCount: number },
 ): Promise<SavedEnrollment> {
   const view = await getEnrollment(write.tx, write.business.id, id, write.today);
   return { ...view, createdCount: added.length, keptCount, clashes: await findClashes(write, added) };
@@ -82,5 +83,5 @@ export async function enroll(write: BusinessWrite, input: EnrollmentCreate): Pro
   ]);
   await insertSessions(write, added);
   await announceChange(tx, [client.linkedUserId]);
-  return report(write, enrollment.id, { added, keptCount: 0 });
+  return reportSaved(write, enrollment.id, { added, keptCount: 0 });
 }

@@ -2,6 +2,7 @@ import { dayIn } from '@shared/domain/zone';
 import { byId } from '@shared/schemas/fields';
 import * as inputs from '@shared/schemas/schedule';
 import { ownerProcedure, router } from '../trpc';
+import { editEnrollment } from './editing';
 import { endEnrollment } from './ending';
 import { enroll } from './enrolling';
 import { getEnrollment, listEnrollments } from './enrollment-views';
@@ -22,6 +23,10 @@ export const enrollmentsRouter = router({
   create: ownerProcedure
     .input(inputs.enrollmentCreate)
     .mutation(({ ctx, input }) => ctx.write(input.commandId, (write) => enroll(write, input))),
+
+  update: ownerProcedure
+    .input(inputs.enrollmentUpdate)
+    .mutation(({ ctx, input }) => ctx.write(input.commandId, (write) => editEnrollment(write, input))),
 
   end: ownerProcedure
     .input(inputs.enrollmentEnd)

@@ -29,7 +29,7 @@ export async function topUpBusiness(write: BusinessWrite): Promise<void> {
   if (behind.length === 0) return;
 
   const sessions = behind.flatMap(({ enrollment, durationMin }) => {
-    const from = enrollment.generatedThrough ? addDays(enrollment.generatedThrough, 1) : today;
+    const from = addDays(enrollment.generatedThrough, 1);
     return sessionsFor(write, enrollment, durationMin, occurrencesBetween(enrollment, from, horizon));
   });
   await insertSessions(write, sessions);

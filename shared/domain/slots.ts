@@ -1,4 +1,4 @@
-import type { WorkingPeriod } from './business';
+import { mergeWorkingHours, type WorkingPeriod } from './business';
 import { addDays, weekdayOf, type Day } from './calendar';
 import { dayIn, instantAt, type Instant } from './zone';
 
@@ -40,21 +40,11 @@ export function overlap(one: Booking, other: Booking): boolean {
 
 /** A day's working periods in order, with those that touch joined. */
 function workingSpans({ workingHours, timeZone }: WorkingWeek, day: Day): Span[] {
-  const periods = workingHours
-    .filter((period) => period.weekday === weekdayOf(day))
-    .map((period) => ({
-      from: instantAt(day, period.start, timeZone).getTime(),
-      until: instantAt(day, period.end, timeZone).getTime(),
-    }))
-    .sort((a, b) => a.from - b.from);
-
-  const spans: Span[] = [];
-  for (const period of periods) {
-    const last = spans[spans.length - 1];
-    if (last && period.from <= last.until) last.until = Math.max(last.until, period.until);
-    else spans.push(period);
-  }
-  return spans;
+  const weekday = weekdayOf(day);
+  return mergeWorkingHours(workingHours.filter((period) => period.weekday === weekday)).map((period) => ({
+    from: instantAt(day, period.start, timeZone).getTime(),
+    until: instantAt(day, period.end, timeZone).getTime(),
+  }));
 }
 
 export function fitsWorkingHours(week: WorkingWeek, booking: Booking): boolean {

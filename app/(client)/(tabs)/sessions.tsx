@@ -1,0 +1,1 @@
+export { MySessionsScreen as default } from '@/components/schedule/my-sessions-screen';

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StackScreen } from '@/components/shell/stack-screen';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryState } from '@/components/ui/query-state';
+import { Text } from '@/components/ui/text';
+import { useAppointment, type AgendaItem } from '@/hooks/use-agenda';
+import { useBusiness } from '@/hooks/use-session';
+import { router } from '@/lib/navigation';
+import { statusAllows } from '@shared/domain/appointment-state';
+import { capitalize, formatDayLong } from '@shared/domain/date-format';
+import { dayIn } from '@shared/domain/zone';
+import { SessionCard } from './session-card';
+import { NoteField, PreviousNote } from './session-notes';
+import { useStatusAction } from './use-status-action';
+
+function Actions({ appointment }: { appointment: AgendaItem }): ReactElement {
+  const { t } = useTranslation();
+  const act = useStatusAction(appointment, useBusiness().timeZone);
+  const { id, status } = appointment;
+  const canConfirm = statusAllows(status, 'confirm');
+  return (
+    <View className="gap-2">
+      {/* Stays in place once confirmed, so that a double tap cannot land on "done". */}
+      {(canConfirm || status === 'confirmed') && (
+        <Button
+          icon="checkmark"
+          label={t('schedule.actions.confirm')}
+          disabled={!canConfirm}
+          variant={canConfirm ? 'primary' : 'secondary'}
+          onPress={() => act('confirm')}
+        />
+      )}
+      {statusAllows(status, 'done') && (
+        <Button
+          icon="checkmark-done"
+          variant={canConfirm ? 'secondary' : 'primary'}
+          label={t('schedule.actions.done')}
+          onPress={() => act('done')}
+        />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {statusAllows(status, 'reschedule') && (
+          <Button
+            className="grow basis-32"
+            variant="secondary"
+            icon="swap-horizontal"
+            label={t('schedule.actions.reschedule')}
+            onPress={() => router.push(`/reschedule/${id}`)}
+          />
+        )}
+        {statusAllows(status, 'cancel') && (
+          <Button
+            className="grow basis-32"
+            variant="danger"
+            icon="close"
+            label={t('schedule.actions.cancel')}
+            onPress={() => act('cancel')}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function Content({ appointment }: { appointment: AgendaItem }): ReactElement {
+  const { t } = useTranslation();
+  const { timeZone } = useBusiness();
+  const { start, clientName, serviceName, cancelledBy } = appointment;
+  return (
+    <>
+      <PreviousNote appointment={appointment} />
+      <Text variant="label">{capitalize(formatDayLong(dayIn(start, timeZone)))}</Text>
+      <SessionCard
+        session={appointment}
+        timeZone={timeZone}
+        title={clientName || t('common.removedClient')}
+        detail={cancelledBy ? `${serviceName} · ${t(`schedule.cancelledBy.${cancelledBy}`)}` : serviceName}
+      />
+      <NoteField appointment={appointment} />
+      <Actions appointment={appointment} />
+    </>
+  );
+}
+
+export function AppointmentDetail({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useAppointment(id);
+  const { clientId, clientName } = query.data ?? {};
+  return (
+    <StackScreen
+      title={t('schedule.detail.title')}
+      backTo="/today"
+      actions={
+        clientName ? (
+          <IconButton
+            icon="person-outline"
+            label={t('schedule.detail.openClient', { name: clientName })}
+            onPress={() => router.push(`/client/${clientId}`)}
+          />
+        ) : null
+      }
+    >
+      <QueryState query={query}>{(appointment) => <Content key={id} appointment={appointment} />}</QueryState>
+    </StackScreen>
+  );
+}

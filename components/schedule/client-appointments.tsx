@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBusiness } from '@/hooks/use-session';
+import { useClientAppointments } from '@/hooks/use-upcoming';
+import { router } from '@/lib/navigation';
+import { capitalize } from '@shared/domain/date-format';
+import { formatWhen } from '@shared/domain/session-format';
+import { PagedSection } from './paged-section';
+import { SessionCard } from './session-card';
+
+export function ClientAppointments({
+  clientId,
+  archived,
+}: {
+  clientId: string;
+  archived?: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { timeZone } = useBusiness();
+  const { query, items } = useClientAppointments(clientId);
+  const add = {
+    label: t('schedule.upcoming.add'),
+    onPress: () => router.push({ pathname: '/new-appointment', params: { clientId } }),
+  };
+  return (
+    <PagedSection
+      title={t('schedule.upcoming.title')}
+      query={query}
+      empty={t('schedule.upcoming.empty')}
+      add={archived ? undefined : add}
+    >
+      {items.map((item) => (
+        <SessionCard
+          key={item.id}
+          session={item}
+          timeZone={timeZone}
+          heading={capitalize(formatWhen(item.start, timeZone))}
+          title={item.serviceName}
+          onPress={() => router.push(`/appointment/${item.id}`)}
+        />
+      ))}
+    </PagedSection>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import type { MySession } from '@/hooks/use-upcoming';
+import { router } from '@/lib/navigation';
+import { obstacleTo, type AppointmentAction } from '@shared/domain/appointment-state';
+import { formatPhone } from '@shared/domain/phone';
+import { explainObstacle, formatWhen } from '@shared/domain/session-format';
+import { SessionCard } from './session-card';
+import { useStatusAction } from './use-status-action';
+
+interface MySessionCardProps {
+  session: MySession;
+  now: Date;
+  /** When one phone follows several people with this professional, such as siblings. */
+  nameAttendee: boolean;
+}
+
+export function MySessionCard({ session, now, nameAttendee }: MySessionCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { id, timeZone, serviceName, businessName, professionalName, professionalPhone, cancelledBy } =
+    session;
+  const act = useStatusAction(session, timeZone);
+  const moveObstacle = obstacleTo('reschedule', session, 'client', now);
+
+  function button(
+    action: Exclude<AppointmentAction, 'done'>,
+    variant: ButtonProps['variant'],
+  ): ReactElement | null {
+    const obstacle = obstacleTo(action, session, 'client', now);
+    const label = t(`schedule.actions.${action}`);
+    return obstacle === 'status' ? null : (
+      <Button
+        small
+        className="grow"
+        variant={variant}
+        label={label}
+        aria-label={`${label}: ${formatWhen(session.start, timeZone)}`}
+        disabled={obstacle !== null}
+        onPress={() => (action === 'reschedule' ? router.push(`/reschedule/${id}`) : act(action))}
+      />
+    );
+  }
+
+  return (
+    <SessionCard
+      session={session}
+      timeZone={timeZone}
+      title={nameAttendee ? `${serviceName} · ${session.clientName}` : serviceName}
+      detail={
+        cancelledBy ? `${businessName} · ${t(`schedule.mine.cancelledBy.${cancelledBy}`)}` : businessName
+      }
+    >
+      <Text
+        selectable
+        variant="meta"
+        className="-mt-2.5"
+      >{`${professionalName} · ${formatPhone(professionalPhone)}`}</Text>
+      {moveObstacle !== 'status' && (
+        <View className="flex-row flex-wrap gap-2">
+          {button('confirm', 'tinted')}
+          {button('reschedule', 'secondary')}
+          {button('cancel', 'danger')}
+        </View>
+      )}
+      {moveObstacle === 'window' && (
+        <Text variant="meta" tone="warning">
+          {explainObstacle(moveObstacle, session)}
+        </Text>
+      )}
+    </SessionCard>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { SelectField } from '@/components/ui/form/fields';
+import { useClient, useClientList } from '@/hooks/use-clients';
+import { useServices, type Service } from '@/hooks/use-services';
+import { router, type Href } from '@/lib/navigation';
+import { formatMoney } from '@shared/domain/money';
+import type { Parser } from '@shared/domain/parsed';
+import { formatPhone } from '@shared/domain/phone';
+import { t as translate } from '@shared/i18n';
+
+interface Parties {
+  clientId: string;
+  serviceId: string;
+}
+
+export const PARTY_PARSERS: Record<keyof Parties, Parser<string>> = {
+  clientId: (id) => (id ? { value: id } : { error: translate('schedule.fields.clientRequired') }),
+  serviceId: (id) => (id ? { value: id } : { error: translate('schedule.fields.serviceRequired') }),
+};
+
+function AddButton({ label, form, close }: { label: string; form: Href; close: () => void }): ReactElement {
+  function open(): void {
+    close();
+    router.push(form);
+  }
+  return <Button variant="secondary" icon="add" label={label} onPress={open} />;
+}
+
+export function ClientField({ disabled }: { disabled?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const form = useFormContext<Parties>();
+  const [search, setSearch] = useState('');
+  const query = useClientList({ search });
+  const given = useClient(form.formState.defaultValues?.clientId);
+  return (
+    <SelectField
+      form={form}
+      name="clientId"
+      label={t('schedule.fields.client')}
+      disabled={disabled}
+      valueLabel={given.data?.name}
+      options={(query.data?.items ?? []).map(({ id, name, phone }) => ({
+        value: id,
+        label: name,
+        detail: formatPhone(phone),
+      }))}
+      remote={{ query, search, onSearch: setSearch }}
+      footer={(close) => (
+        <AddButton label={t('schedule.fields.addClient')} form="/client-form" close={close} />
+      )}
+    />
+  );
+}
+
+interface ServiceFieldProps {
+  /** Names a service that has been archived since. */
+  valueLabel?: string;
+  onPick?: (service: Service) => void;
+}
+
+export function ServiceField({ valueLabel, onPick }: ServiceFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useFormContext<Parties>();
+  const { data, error } = useServices();
+  const services = data?.items ?? [];
+  return (
+    <SelectField
+      form={form}
+      name="serviceId"
+      label={t('schedule.fields.service')}
+      hint={data ? undefined : error?.message}
+      valueLabel={valueLabel}
+      options={services.map(({ id, name, durationMin, priceCents }) => ({
+        value: id,
+        label: name,
+        detail: `${t('schedule.detail.minutes', { count: durationMin })} · ${formatMoney(priceCents)}`,
+      }))}
+      onChange={(id) => {
+        const service = services.find((each) => each.id === id);
+        if (service) onPick?.(service);
+      }}
+      footer={(close) => (
+        <AddButton label={t('schedule.fields.addService')} form="/service-form" close={close} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/shell/form-screen';
+import { StackScreen } from '@/components/shell/stack-screen';
+import { useParsedForm } from '@/components/ui/form/use-parsed-form';
+import { Notice } from '@/components/ui/notice';
+import { QueryState } from '@/components/ui/query-state';
+import { SectionLabel } from '@/components/ui/section-label';
+import { useReschedule, useSuggestions, type Suggestions } from '@/hooks/use-booking';
+import { useOverlay } from '@/hooks/use-overlay';
+import { useNow } from '@/hooks/use-today';
+import { goBack } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
+import { obstacleTo } from '@shared/domain/appointment-state';
+import { capitalize, formatDay } from '@shared/domain/date-format';
+import { explainObstacle, formatWhen } from '@shared/domain/session-format';
+import { dayIn, instantAt } from '@shared/domain/zone';
+import { SessionCard } from './session-card';
+import { FreeTimes, START_PARSERS, StartFields, TogetherButton } from './start-fields';
+
+function CurrentTime({ session, side }: Suggestions): ReactElement {
+  return (
+    <SessionCard
+      session={useOverlay().appointment(session)}
+      timeZone={session.timeZone}
+      heading={capitalize(formatWhen(session.start, session.timeZone))}
+      title={side === 'pro' ? session.clientName : session.businessName}
+      detail={session.serviceName}
+    />
+  );
+}
+
+function NewTimeForm(suggestions: Suggestions): ReactElement {
+  const { t } = useTranslation();
+  const { session, starts } = suggestions;
+  const { id, timeZone } = session;
+  const { reschedule, clashed } = useReschedule();
+  const form = useParsedForm({ day: formatDay(dayIn(session.start, timeZone)), time: '' }, START_PARSERS);
+
+  const submit = (together: boolean): (() => void) =>
+    form.submit(async ({ day, time }) => {
+      const start = instantAt(day, time, timeZone).toISOString();
+      await reschedule({ id, start, together, seenStart: session.start });
+      toast.success(t('schedule.reschedule.saved', { when: formatWhen(start, timeZone) }));
+      goBack();
+    });
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t('schedule.reschedule.title')}
+        form={form}
+        submitLabel={t('schedule.reschedule.submit')}
+        onSubmit={submit(false)}
+        footer={clashed && <TogetherButton onPress={submit(true)} />}
+      >
+        <CurrentTime {...suggestions} />
+        <FreeTimes starts={starts} timeZone={timeZone} />
+        <SectionLabel>{t('schedule.reschedule.otherTime')}</SectionLabel>
+        <StartFields timeZone={timeZone} />
+      </FormScreen>
+    </FormProvider>
+  );
+}
+
+/** For either side. */
+export function RescheduleForm({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const query = useSuggestions(id);
+  const obstacle = query.data && obstacleTo('reschedule', query.data.session, query.data.side, now);
+  if (query.data && !obstacle) return <NewTimeForm {...query.data} />;
+  return (
+    <StackScreen modal title={t('schedule.reschedule.title')}>
+      <QueryState query={query}>
+        {(data) => (
+          <>
+            <CurrentTime {...data} />
+            {obstacle && <Notice tone="warning" title={explainObstacle(obstacle, data.session)} />}
+          </>
+        )}
+      </QueryState>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Checkbox } from '@/components/ui/checkbox';
+import { FieldFrame } from '@/components/ui/field-frame';
+import { IconButton } from '@/components/ui/icon-button';
+import { Select } from '@/components/ui/select';
+import { TimeInput } from '@/components/ui/typed-inputs';
+import { useToday } from '@/hooks/use-today';
+import { parseDay, parseWallTime } from '@shared/domain/calendar';
+import { capitalize, weekdayName } from '@shared/domain/date-format';
+import type { WeeklySlot } from '@shared/domain/enrollment';
+import { MAX_WEEKLY_SLOTS, pastOccurrences } from '@shared/domain/occurrences';
+import { parseSlots, type TypedEnrollment } from './enrollment-values';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map((weekday) => ({
+  value: String(weekday),
+  label: capitalize(weekdayName(weekday).replace('-feira', '')),
+}));
+
+export function SlotFields(): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController<TypedEnrollment, 'slots'>({ name: 'slots' });
+  const { value: slots, onChange } = field;
+  const refusal = fieldState.error?.message;
+  const timeErrors = slots.map(({ time }) => refusal && parseWallTime(time).error);
+
+  const edit = (index: number, change: Partial<WeeklySlot>): void =>
+    onChange(slots.map((slot, at) => (at === index ? { ...slot, ...change } : slot)));
+
+  function add(): void {
+    const { weekday = 0, time = '' } = slots.at(-1) ?? {};
+    onChange([...slots, { weekday: (weekday + 1) % 7, time }]);
+  }
+
+  return (
+    <FieldFrame label={t('schedule.enrollment.slots')} error={timeErrors.some(Boolean) ? undefined : refusal}>
+      {slots.map((slot, index) => {
+        const position = index + 1;
+        return (
+          <View key={index} className="flex-row flex-wrap items-start gap-2">
+            <Select
+              hideLabel
+              className="grow basis-[6.5rem]"
+              label={t('schedule.enrollment.weekdayOf', { position })}
+              options={WEEKDAYS}
+              value={String(slot.weekday)}
+              onChange={(weekday) => edit(index, { weekday: Number(weekday) })}
+            />
+            <TimeInput
+              hideLabel
+              className="grow basis-[7.5rem]"
+              label={t('schedule.enrollment.timeOf', { position })}
+              value={slot.time}
+              error={timeErrors[index]}
+              onChangeText={(time) => edit(index, { time })}
+            />
+            {slots.length > 1 && (
+              <IconButton
+                icon="trash-outline"
+                variant="plain"
+                tone="muted"
+                className="-mx-1.5 mt-0.5"
+                label={t('schedule.enrollment.removeSlot', { position })}
+                onPress={() => onChange(slots.filter((_, at) => at !== index))}
+              />
+            )}
+          </View>
+        );
+      })}
+      {slots.length < MAX_WEEKLY_SLOTS && (
+        <Button
+          small
+          variant="tinted"
+          icon="add"
+          className="self-start"
+          label={t('schedule.enrollment.addSlot')}
+          onPress={add}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+/** Appears when the typed slots and dates have occurrences earlier this month. */
+export function IncludePastField(): ReactElement | null {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { field } = useController<TypedEnrollment, 'includePast'>({ name: 'includePast' });
+  const [typedSlots, typedStart, typedEnd] = useWatch<TypedEnrollment, ['slots', 'startDate', 'endDate']>({
+    name: ['slots', 'startDate', 'endDate'],
+  });
+  const [slots, startDate] = [parseSlots(typedSlots).value, parseDay(typedStart).value];
+  if (!slots || !startDate) return null;
+
+  const count = pastOccurrences(
+    { slots, startDate, endDate: parseDay(typedEnd).value ?? null },
+    today,
+  ).length;
+  if (count === 0) return null;
+  return (
+    <Checkbox
+      label={t('schedule.enrollment.includePast', { count })}
+      checked={field.value}
+      onChange={field.onChange}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { TabScreen } from '@/components/shell/tab-screen';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { List } from '@/components/ui/list';
+import { Notice } from '@/components/ui/notice';
+import { QueryState } from '@/components/ui/query-state';
+import { useAgenda } from '@/hooks/use-agenda';
+import { useAttention } from '@/hooks/use-attention';
+import { useBusiness } from '@/hooks/use-session';
+import { useToday } from '@/hooks/use-today';
+import { useDatePicker } from '@/lib/device/date-picker';
+import { router } from '@/lib/navigation';
+import { parseDay, type Day } from '@shared/domain/calendar';
+import { capitalize, formatDayLong, formatDayRelative } from '@shared/domain/date-format';
+import { horizonFrom } from '@shared/domain/occurrences';
+import { SessionCard } from './session-card';
+import { WeekStrip } from './week-strip';
+
+/** Without a day in the address, the screen follows today past midnight. */
+export function TodayScreen({ day: asked = '' }: { day?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { timeZone } = useBusiness();
+  const today = useToday();
+  const day = parseDay(asked).value ?? today;
+  const agenda = useAgenda(day);
+  const { toReviewCount } = useAttention();
+
+  const show = (next: Day): void => router.setParams({ day: next === today ? undefined : next });
+  const add = (): void => router.push({ pathname: '/new-appointment', params: { day } });
+  const picker = useDatePicker({ mode: 'date', value: day, onPick: show });
+
+  return (
+    <TabScreen
+      scroll={false}
+      title={capitalize(formatDayRelative(day, today))}
+      subtitle={formatDayLong(day)}
+      actions={
+        <>
+          {day !== today && (
+            <IconButton
+              icon="arrow-undo-outline"
+              label={t('schedule.today.backToToday')}
+              onPress={() => show(today)}
+            />
+          )}
+          <IconButton icon="calendar-outline" label={t('schedule.today.pickDay')} onPress={picker.open} />
+          <IconButton icon="add" variant="filled" label={t('schedule.today.add')} onPress={add} />
+        </>
+      }
+    >
+      <List
+        data={agenda.data?.items}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <SessionCard
+            session={item}
+            timeZone={timeZone}
+            title={item.clientName || t('common.removedClient')}
+            detail={item.serviceName}
+            onPress={() => router.push(`/appointment/${item.id}`)}
+          />
+        )}
+        ListHeaderComponent={
+          <View className="gap-2.5 pb-2.5">
+            <View>
+              {picker.element}
+              <WeekStrip day={day} today={today} onChange={show} />
+            </View>
+            {toReviewCount > 0 && (
+              <Notice
+                icon="receipt-outline"
+                title={t('schedule.today.toReview', { count: toReviewCount })}
+                onPress={() => router.push('/review')}
+              />
+            )}
+            {day > horizonFrom(today) && <Notice title={t('schedule.today.beyondHorizon')} />}
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryState query={agenda}>
+            {() => (
+              <EmptyState
+                icon="calendar-clear-outline"
+                title={t(day === today ? 'schedule.today.empty' : 'schedule.today.emptyOtherDay')}
+                action={{ label: t('schedule.today.add'), icon: 'add', onPress: add }}
+              />
+            )}
+          </QueryState>
+        }
+      />
+    </TabScreen>
+  );
+}

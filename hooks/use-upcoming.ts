@@ -1,0 +1,27 @@
+import { trpc, type RouterOutputs } from '@/lib/api';
+import { useOverlay, type Pending } from './use-overlay';
+import { useToday } from './use-today';
+
+export type MySession = Pending<RouterOutputs['appointments']['mine']['items'][number]>;
+
+const LAST_DAY = '2099-12-31';
+const FEW = 4;
+
+/** The user's coming sessions with every professional. */
+export function useMySessions() {
+  const overlay = useOverlay();
+  const query = trpc.appointments.mine.useInfiniteQuery({}, { getNextPageParam: (page) => page.nextCursor });
+  const items = query.data?.pages.flatMap((page) => page.items.map(overlay.appointment)) ?? [];
+  return { query, items };
+}
+
+/** One client's appointments from today on, a few at a time. */
+export function useClientAppointments(clientId: string) {
+  const overlay = useOverlay();
+  const query = trpc.appointments.list.useInfiniteQuery(
+    { clientId, from: useToday(), to: LAST_DAY, limit: FEW },
+    { getNextPageParam: (page) => page.nextCursor },
+  );
+  const items = query.data?.pages.flatMap((page) => page.items.map(overlay.appointment)) ?? [];
+  return { query, items };
+}

@@ -1,0 +1,88 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { Alert } from 'react-native';
+import { refreshAll } from '@/lib/api';
+import { fakeBackend, renderApp } from '../support/render-app';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
+}));
+
+const backend = fakeBackend();
+const { scheduleFixture } = globalThis.requireOutsideJest('./schedule.ts');
+
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const noteField = () => screen.findByLabelText('Anotação deste atendimento');
+
+test("Hoje lists the day's sessions with their status, and another day is a tap away", async () => {
+  const { pro, book, change, move } = await scheduleFixture(backend);
+  await change(await book('2027-01-06 10:00'), 'confirm');
+  await move(await book('2027-01-05 18:00'), '2027-01-06 14:30');
+  await renderApp('/today', { as: pro });
+
+  expect(await screen.findByRole('button', { name: /10:00 – 11:00/ })).toHaveTextContent(
+    /Ana Lima.*Confirmado/,
+  );
+  expect(screen.getByRole('button', { name: /14:30 – 15:30/ })).toHaveTextContent(
+    /era ter, 05\/01, às 18:00.*Remarcado/,
+  );
+
+  await press('quinta-feira, 7 de janeiro', 'radio');
+  expect(await screen.findByText('Nenhum atendimento neste dia')).toBeOnTheScreen();
+  await press('Voltar para hoje');
+  expect(await screen.findByText('10:00 – 11:00')).toBeOnTheScreen();
+});
+
+test('an empty day offers to add an appointment', async () => {
+  await renderApp('/today', { as: await backend.professional() });
+  await screen.findByText('Nenhum atendimento hoje');
+  fireEvent.press(screen.getByText('Adicionar atendimento'));
+  expect(await screen.findByLabelText('Data')).toHaveDisplayValue('06/01/2027');
+});
+
+test('confirming gives a haptic, and cancelling asks first', async () => {
+  const { pro, book, agenda } = await scheduleFixture(backend);
+  const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => {});
+  await renderApp(`/appointment/${(await book('2027-01-06 10:00')).id}`, { as: pro });
+
+  await press('Confirmar');
+  await screen.findByText('Confirmado');
+  expect(notificationAsync).toHaveBeenCalledWith('success');
+  await waitFor(async () => expect((await agenda())[0].status).toBe('confirmed'));
+
+  await press('Cancelar');
+  const [, , buttons] = alert.mock.lastCall;
+  await act(async () => buttons.find(({ style }) => style === 'destructive').onPress());
+  await screen.findByText('Inglês · Cancelado por você');
+  expect(screen.queryByRole('button', { name: 'Remarcar' })).toBeNull();
+});
+
+test('a note is saved on leaving straight after typing', async () => {
+  const { pro, book, agenda } = await scheduleFixture(backend);
+  await book('2027-01-06 10:00');
+  await renderApp('/today', { as: pro });
+  await press(/Ana Lima/);
+  fireEvent.changeText(await noteField(), 'Lição 4');
+  await press('Voltar');
+  await waitFor(async () => expect((await agenda())[0].note).toBe('Lição 4'));
+});
+
+test("another device's note neither interrupts typing nor is lost", async () => {
+  const { pro, book, agenda } = await scheduleFixture(backend);
+  const { id } = await book('2027-01-06 10:00');
+  await renderApp(`/appointment/${id}`, { as: pro });
+  const field = await noteField();
+
+  await pro.api.appointments.setNote.mutate({ id, note: 'Do tablet' });
+  fireEvent.changeText(field, 'Do cel');
+  await screen.findByText('Anotação salva. Só você vê.');
+  await act(refreshAll);
+  expect(field).toHaveDisplayValue('Do cel');
+
+  fireEvent.changeText(field, 'Do celular');
+  fireEvent(field, 'blur');
+  await waitFor(() => expect(field.props.value).toBe('Do tablet\n\nDo celular'));
+  expect((await agenda())[0].note).toBe('Do tablet\n\nDo celular');
+});
