@@ -1,5 +1,6 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, skipToken } from '@tanstack/react-query';
 import { trpc, type RouterOutputs } from '@/lib/api';
+import { useCommand } from './use-command';
 
 export type Client = RouterOutputs['clients']['get'];
 export type ListedClient = RouterOutputs['clients']['list']['items'][number];
@@ -22,4 +23,30 @@ export function useClientList({ search = '', archived = false } = {}) {
 
 export function useClient(id: string | undefined) {
   return trpc.clients.get.useQuery({ id: id ?? '' }, { enabled: Boolean(id) });
+}
+
+/** Other clients with this phone, such as siblings. */
+export function useClientsWithPhone(phone: string | undefined, exceptId: string | undefined): string[] {
+  const { data = [] } = trpc.clients.withPhone.useQuery(phone ? { phone } : skipToken);
+  return data.filter(({ id }) => id !== exceptId).map(({ name }) => name);
+}
+
+export function useClientPhones() {
+  return trpc.clients.phones.useQuery();
+}
+
+/** The latest few, with the totals of all. */
+export function useClientCharges(clientId: string) {
+  return trpc.charges.statement.useQuery({ clientId, limit: 3 });
+}
+
+export function useClientCommands() {
+  const { client } = trpc.useUtils();
+  return {
+    create: useCommand(trpc.clients.create.useMutation()),
+    update: useCommand(trpc.clients.update.useMutation()),
+    importMany: useCommand(trpc.clients.import.useMutation()),
+    remove: useCommand(trpc.clients.delete.useMutation()),
+    deletionImpact: (id: string) => client.clients.deletionImpact.query({ id }),
+  };
 }

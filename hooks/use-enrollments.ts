@@ -13,9 +13,8 @@ export function useEnrollments(clientId: string) {
   return { query, items: query.data?.pages.flatMap((page) => page.items) ?? [] };
 }
 
-/** Dropped on leaving, so that the form never opens on an old copy. */
 export function useEnrollment(id: string) {
-  return trpc.enrollments.get.useQuery({ id }, { gcTime: 0 });
+  return trpc.enrollments.get.useQuery({ id });
 }
 
 export function useEnrollmentCommands() {

@@ -1,5 +1,6 @@
 import { trpc, type RouterOutputs } from '@/lib/api';
 import { LIMITS } from '@shared/domain/limits';
+import { useCommand } from './use-command';
 
 export type Service = RouterOutputs['services']['list']['items'][number];
 
@@ -16,4 +17,12 @@ export function useServices({ archived = false } = {}) {
 
 export function useService(id: string | undefined) {
   return trpc.services.get.useQuery({ id: id ?? '' }, { enabled: Boolean(id) });
+}
+
+export function useServiceCommands() {
+  return {
+    create: useCommand(trpc.services.create.useMutation()),
+    update: useCommand(trpc.services.update.useMutation()),
+    remove: useCommand(trpc.services.delete.useMutation()),
+  };
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PagedSection } from '@/components/ui/paged-section';
 import { useBusiness } from '@/hooks/use-session';
 import { useClientAppointments } from '@/hooks/use-upcoming';
 import { router } from '@/lib/navigation';
 import { capitalize } from '@shared/domain/date-format';
 import { formatWhen } from '@shared/domain/session-format';
-import { PagedSection } from './paged-section';
 import { SessionCard } from './session-card';
 
 export function ClientAppointments({

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
+import { PagedSection } from '@/components/ui/paged-section';
 import { useEnrollments } from '@/hooks/use-enrollments';
 import { useToday } from '@/hooks/use-today';
 import { router } from '@/lib/navigation';
 import { formatSlots } from '@shared/domain/session-format';
 import { describeDates, describePrices } from './enrollment-text';
-import { PagedSection } from './paged-section';
 
 export function ClientEnrollments({
   clientId,

@@ -2,14 +2,13 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/shell/form-screen';
-import { StackScreen } from '@/components/shell/stack-screen';
+import { RecordScreen } from '@/components/shell/record-screen';
 import { attempt } from '@/components/ui/attempt';
 import { Button } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
 import { DayField } from '@/components/ui/form/fields';
 import { useParsedForm } from '@/components/ui/form/use-parsed-form';
 import { Notice } from '@/components/ui/notice';
-import { QueryState } from '@/components/ui/query-state';
 import {
   useEnrollment,
   useEnrollmentCommands,
@@ -116,11 +115,9 @@ export function EnrollmentForm({
 
 export function EditEnrollment({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useEnrollment(id);
-  if (query.data) return <EnrollmentForm enrollment={query.data} />;
   return (
-    <StackScreen modal title={t('schedule.enrollment.edit')}>
-      <QueryState query={query} />
-    </StackScreen>
+    <RecordScreen title={t('schedule.enrollment.edit')} query={useEnrollment(id)}>
+      {(enrollment) => <EnrollmentForm enrollment={enrollment} />}
+    </RecordScreen>
   );
 }

@@ -14,6 +14,7 @@ export const common = {
   more: 'Mais opções',
   search: 'Buscar',
   clearSearch: 'Limpar busca',
+  showMore: 'Mostrar mais',
   noResults: 'Nada encontrado',
   choose: 'Escolher',
   optional: 'opcional',
@@ -47,6 +48,10 @@ export const common = {
     sessions: 'Minhas aulas',
     owed: 'O que devo',
   },
-  notFound: { title: 'Esta página não existe', hint: 'O link pode estar incompleto ou ser antigo.', home: 'Ir para o início' },
+  notFound: {
+    title: 'Esta página não existe',
+    hint: 'O link pode estar incompleto ou ser antigo.',
+    home: 'Ir para o início',
+  },
   crashed: { title: 'Algo deu errado nesta tela', hint: 'O que você já salvou continua guardado.' },
 } as const;

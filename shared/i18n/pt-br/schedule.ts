@@ -84,7 +84,6 @@ export const schedule = {
     title: 'Próximos atendimentos',
     empty: 'Nenhum atendimento marcado.',
     add: 'Agendar',
-    more: 'Mostrar mais',
   },
   enrollment: {
     section: 'Matrículas',

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, type ButtonProps } from '@/components/ui/button';
-import type { PagedQuery } from '@/components/ui/paged-list';
-import { QueryState } from '@/components/ui/query-state';
-import { SectionLabel } from '@/components/ui/section-label';
-import { Text } from '@/components/ui/text';
+import { Button, type ButtonProps } from './button';
+import type { PagedQuery } from './paged-list';
+import { QueryState, type QueryLike } from './query-state';
+import { SectionLabel } from './section-label';
+import { Text } from './text';
 
 interface PagedSectionProps {
   title: string;
-  query: PagedQuery;
+  query: PagedQuery | QueryLike<unknown>;
   empty: string;
   add?: Pick<ButtonProps, 'label' | 'onPress'>;
   children: ReactElement[];
@@ -27,11 +27,11 @@ export function PagedSection({ title, query, empty, add, children }: PagedSectio
       <QueryState query={query}>
         {() => (children.length > 0 ? children : <Text tone="muted">{empty}</Text>)}
       </QueryState>
-      {query.hasNextPage && (
+      {'hasNextPage' in query && query.hasNextPage && (
         <Button
           small
           variant="ghost"
-          label={t('schedule.upcoming.more')}
+          label={t('common.showMore')}
           loading={query.isFetchingNextPage}
           onPress={query.fetchNextPage}
         />

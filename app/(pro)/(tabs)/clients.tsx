@@ -1,0 +1,1 @@
+export { ClientsScreen as default } from '@/components/clients/clients-screen';

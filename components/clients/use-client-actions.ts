@@ -1,0 +1,49 @@
+import { attempt } from '@/components/ui/attempt';
+import { confirm } from '@/components/ui/confirm';
+import { useClientCommands, type Client } from '@/hooks/use-clients';
+import { goBack } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
+import { formatMoney } from '@shared/domain/money';
+import { t } from '@shared/i18n';
+
+type ClientActions = Record<'archive' | 'restore' | 'remove', (client: Client) => Promise<void>>;
+
+export function useClientActions(): ClientActions {
+  const { update, remove, deletionImpact } = useClientCommands();
+
+  async function offerArchive({ id }: Client, title: string, message: string): Promise<void> {
+    if (!(await confirm({ title, message, confirmLabel: t('clients.archive.action') }))) return;
+    await update({ id, archived: true });
+    toast.success(t('clients.archive.done'));
+  }
+
+  async function offerRemoval(client: Client): Promise<void> {
+    const { balanceCents, unbilledSessions, unbilledCents } = await deletionImpact(client.id);
+    if (balanceCents > 0) {
+      const amount = formatMoney(balanceCents);
+      if (client.archived) return toast.error(t('clients.remove.stillOwes', { amount }));
+      const reason = t('clients.hasUnpaid', { amount });
+      return offerArchive(client, t('clients.remove.blocked'), `${reason}\n\n${t('clients.archive.body')}`);
+    }
+
+    const unbilled = t('clients.remove.unbilled', {
+      count: unbilledSessions,
+      amount: formatMoney(unbilledCents),
+    });
+    const message = [...(unbilledSessions > 0 ? [unbilled] : []), t('clients.remove.body')].join('\n\n');
+    const title = t('clients.remove.title', { name: client.name });
+    if (!(await confirm({ title, message, confirmLabel: t('common.delete'), destructive: true }))) return;
+    await remove({ id: client.id });
+    toast.success(t('clients.remove.done'));
+    goBack('/clients');
+  }
+
+  return {
+    archive: (client) =>
+      attempt(() =>
+        offerArchive(client, t('clients.archive.title', { name: client.name }), t('clients.archive.body')),
+      ),
+    restore: ({ id }) => attempt(() => update({ id, archived: false })),
+    remove: (client) => attempt(() => offerRemoval(client)),
+  };
+}

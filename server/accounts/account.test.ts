@@ -1,0 +1,103 @@
+import { strFromU8, unzipSync } from 'fflate';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { refusal } from '@/tests/support/api-user';
+import { billedClient, dumpTables, payWithReceipt, tablesHolding } from '@/tests/support/people';
+import { newPhone, startTestServer } from '@/tests/support/server';
+
+let server;
+beforeEach(async () => void (server = await startTestServer()));
+afterEach(() => server.close());
+
+async function download(user) {
+  const { body, headers } = await user.http('GET', '/account/export');
+  const files = unzipSync(body);
+  return { files, headers, json: (name) => JSON.parse(strFromU8(files[name])) };
+}
+
+test("deleting an account leaves every table as it was before that user's business existed", async () => {
+  const other = await server.professional();
+  const kept = await billedClient(server, other);
+  await payWithReceipt(other, kept.person, [kept.charge]);
+  server.setTime('2027-01-12T13:00:00Z');
+  await server.runJobs();
+  const { person } = kept;
+  await person.api.account.me.query();
+  await other.api.account.me.query();
+  const before = await dumpTables(server.db);
+
+  const pro = await server.professional();
+  await pro.api.devices.register.mutate({ installationId: 'installation-1', platform: 'ios' });
+  const paid = await billedClient(server, pro, { name: 'Beto', person });
+  await payWithReceipt(pro, person, [paid.charge]);
+  await billedClient(server, pro, { name: 'Caio', person });
+  expect(await pro.api.account.holdings.query()).toEqual({
+    clients: 2,
+    charges: 2,
+    receipts: 1,
+    balanceCents: 20_000,
+  });
+
+  expect((await pro.http('DELETE', '/account')).status).toBe(200);
+  expect(await dumpTables(server.db)).toEqual(before);
+  expect(await refusal(pro.api.account.me.query())).toMatchObject({ status: 401 });
+  expect((await pro.http('DELETE', '/account')).status).toBe(401);
+});
+
+test('a business keeps the charges, payments and receipts of a client who deletes their account', async () => {
+  const pro = await server.professional();
+  const { person, client, charge } = await billedClient(server, pro);
+  const { fileUrl } = await payWithReceipt(pro, person, [charge]);
+
+  await person.http('DELETE', '/account');
+  expect(await tablesHolding(server.db, [person.user.id])).toEqual([]);
+  expect(await pro.api.clients.get.query({ id: client.id })).toEqual({ ...client, linkedUserId: null });
+  expect(await pro.api.charges.get.query({ id: charge.id })).toMatchObject({
+    status: 'paid',
+    receipts: [{ uploadedBy: null }],
+  });
+  expect((await pro.http('GET', fileUrl)).status).toBe(200);
+});
+
+test("an export holds one's own business whole, and another's only as its client sees it", async () => {
+  const [me, teacher] = [await server.professional(), await server.professional({ name: 'Escola' })];
+  const mine = await billedClient(server, me, { name: 'Ana' });
+  const received = await payWithReceipt(me, mine.person, [mine.charge]);
+  const asClient = await billedClient(server, teacher, { name: 'Marina', person: me });
+  const sent = await payWithReceipt(teacher, me, [asClient.charge]);
+  await billedClient(server, teacher, { name: 'Outro Aluno' });
+
+  const { files, headers, json } = await download(me);
+  expect(headers.get('content-disposition')).toContain('mes-certo-2027-01-06.zip');
+  expect(json('conta.json')).toMatchObject(me.user);
+  expect(json('negocio/clientes.json')).toMatchObject([{ name: 'Ana', note: 'Ficha sigilosa de Ana' }]);
+  expect(json('negocio/atendimentos.json').map((session) => session.note)).toContain(
+    'Anotação sigilosa de Ana',
+  );
+  expect(json('negocio/pagamentos.json')).toMatchObject([{ chargeId: mine.charge.id, amountCents: 20_000 }]);
+  expect(json('negocio/comprovantes.json')).toMatchObject([{ id: received.id, chargeIds: [mine.charge.id] }]);
+  expect(Buffer.from(files[`negocio/comprovantes/${received.id}.png`])).toEqual(
+    (await me.http('GET', received.fileUrl)).body,
+  );
+
+  expect(json('cliente/profissionais.json')).toMatchObject([{ businessName: 'Escola' }]);
+  expect(json('cliente/cobrancas.json')).toMatchObject([{ id: asClient.charge.id, status: 'paid' }]);
+  expect(json('cliente/aulas.json').map((session) => session.id)).toContain(asClient.sessions[0].id);
+  expect(Object.keys(files)).toContain(`cliente/comprovantes/${sent.id}.png`);
+  const everything = Object.values(files)
+    .map((bytes) => strFromU8(bytes))
+    .join();
+  expect(everything).not.toMatch(/sigilosa de Marina|Outro Aluno/);
+});
+
+test('an export spans batches, works without a business and needs a sign-in', async () => {
+  const pro = await server.professional();
+  const contacts = Array.from({ length: 2_001 }, () => ({ name: 'Ana "A"', phone: newPhone() }));
+  await pro.api.clients.import.mutate({ contacts });
+  const exported = (await download(pro)).json('negocio/clientes.json');
+  expect(exported.map((client) => client.phone).sort()).toEqual(contacts.map((contact) => contact.phone));
+
+  const { files, json } = await download(await server.signIn());
+  expect(Object.keys(files).filter((name) => name.startsWith('negocio'))).toEqual([]);
+  expect(json('cliente/cobrancas.json')).toEqual([]);
+  expect((await fetch(`${server.url}/account/export`)).status).toBe(401);
+});
