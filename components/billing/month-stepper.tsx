@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useToday } from '@/hooks/use-today';
+import { addMonths, isMonth, monthOf, type Month } from '@shared/domain/calendar';
+import { formatMonth, formatMonthShort } from '@shared/domain/date-format';
+
+interface MonthStepperProps {
+  month: Month;
+  onChange: (month: Month) => void;
+}
+
+export function MonthStepper({ month, onChange }: MonthStepperProps): ReactElement {
+  const { t } = useTranslation();
+  const current = monthOf(useToday());
+  const [previous, next] = [addMonths(month, -1), addMonths(month, 1)];
+  return (
+    <View className="flex-row items-center justify-between rounded-full border border-border bg-card">
+      <IconButton
+        icon="chevron-back"
+        variant="plain"
+        label={t('billing.month.previous')}
+        disabled={!isMonth(previous)}
+        onPress={() => onChange(previous)}
+      />
+      <Touchable
+        aria-label={
+          month === current ? formatMonth(month) : t('billing.month.current', { month: formatMonth(month) })
+        }
+        onPress={() => onChange(current)}
+        className="-mx-1.5 min-h-11 min-w-[62px] items-center justify-center"
+      >
+        <Text variant="label" tone={month === current ? 'default' : 'primary'}>
+          {formatMonthShort(month)}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="chevron-forward"
+        variant="plain"
+        label={t('billing.month.next')}
+        disabled={!isMonth(next)}
+        onPress={() => onChange(next)}
+      />
+    </View>
+  );
+}

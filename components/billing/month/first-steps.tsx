@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { cx } from '@/components/ui/cx';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Text } from '@/components/ui/text';
+import type { SetupProgress } from '@/hooks/use-billing-overviews';
+import { router } from '@/lib/navigation';
+import type { Month } from '@shared/domain/calendar';
+
+/** Leads a new professional to the first charge. A step opens once the ones before it are done. */
+export function FirstSteps({ progress, month }: { progress: SetupProgress; month: Month }): ReactElement {
+  const { t } = useTranslation();
+  const steps = [
+    { name: 'service', done: progress.hasService, href: '/service-form' },
+    { name: 'client', done: progress.hasClient, href: '/client-form' },
+    { name: 'enrollment', done: progress.hasEnrollment, href: '/enrollment-form' },
+    { name: 'bill', done: false, href: `/bill-all?month=${month}` },
+  ] as const;
+  const next = steps.findIndex((step) => !step.done);
+  return (
+    <View className="gap-3 pt-3">
+      <View className="gap-1">
+        <Text role="heading" aria-level={2} variant="heading">
+          {t('billing.steps.title')}
+        </Text>
+        <Text tone="muted">{t('billing.steps.detail')}</Text>
+      </View>
+      <RowGroup>
+        {steps.map(({ name, done, href }, index) => (
+          <ListRow
+            key={name}
+            bare
+            className={cx('py-4', index === next && 'bg-primary-tint')}
+            title={t(`billing.steps.${name}.title`)}
+            subtitle={done ? t('billing.steps.done') : t(`billing.steps.${name}.detail`)}
+            tone={index === next ? 'primary' : 'muted'}
+            onPress={done || index === next ? () => router.push(href) : undefined}
+            leading={
+              <View
+                className={cx(
+                  'min-h-8 min-w-8 items-center justify-center rounded-full',
+                  done ? 'bg-success-tint' : index === next ? 'bg-primary' : 'border border-field',
+                )}
+              >
+                {done ? (
+                  <Icon name="checkmark" size={18} tone="success" />
+                ) : (
+                  <Text variant="label" tone={index === next ? 'onPrimary' : 'muted'}>
+                    {index + 1}
+                  </Text>
+                )}
+              </View>
+            }
+          />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showActionMenu } from '@/components/ui/action-menu';
+import { IconButton } from '@/components/ui/icon-button';
+import { useChargesExport } from '@/hooks/use-billing-overviews';
+import { router } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
+import type { Month } from '@shared/domain/calendar';
+import { monthName } from '@shared/domain/date-format';
+
+export function MonthMenu({ month }: { month: Month }): ReactElement {
+  const { t } = useTranslation();
+  const csv = useChargesExport();
+  const year = month.slice(0, 4);
+  const share = (period: string) => (): void =>
+    csv.mutate(period, { onError: ({ message }) => toast.error(message) });
+
+  const open = (): void =>
+    showActionMenu({
+      title: t('common.tabs.billing'),
+      actions: [
+        {
+          label: t('billing.single.title'),
+          icon: 'add-circle-outline',
+          onPress: () => router.push(`/new-charge?month=${month}`),
+        },
+        { label: t('billing.debtors.title'), icon: 'people-outline', onPress: () => router.push('/debtors') },
+        {
+          label: t('billing.list.followUp'),
+          icon: 'chatbubble-ellipses-outline',
+          onPress: () => router.push('/follow-up'),
+        },
+        {
+          label: t('billing.history.title'),
+          icon: 'stats-chart-outline',
+          onPress: () => router.push('/billing-history'),
+        },
+        {
+          label: t('billing.list.exportMonth', { month: monthName(month) }),
+          icon: 'download-outline',
+          onPress: share(month),
+        },
+        { label: t('billing.list.exportYear', { year }), icon: 'download-outline', onPress: share(year) },
+      ],
+    });
+
+  return (
+    <IconButton
+      icon={csv.isPending ? 'hourglass-outline' : 'ellipsis-horizontal'}
+      label={t('common.more')}
+      disabled={csv.isPending}
+      onPress={open}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabScreen } from '@/components/shell/tab-screen';
+import { EmptyState } from '@/components/ui/empty-state';
+import { PagedList } from '@/components/ui/paged-list';
+import { Spinner } from '@/components/ui/spinner';
+import { useMonthCharges } from '@/hooks/use-month-charges';
+import { useMonthParam } from '@/hooks/use-month-param';
+import { router } from '@/lib/navigation';
+import { monthName } from '@shared/domain/date-format';
+import { MonthStepper } from '../month-stepper';
+import { ListControls, WHOLE_LIST } from './list-controls';
+import { MonthActions } from './month-actions';
+import { MonthMenu } from './month-menu';
+import { MonthTotals } from './month-totals';
+import { NoCharges } from './no-charges';
+import { SelectableRow } from './selectable-row';
+import { SelectionBar } from './selection-bar';
+import { useSelection } from './use-selection';
+
+/** The Cobranças tab: who paid and who owes in one month. */
+export function MonthScreen(): ReactElement {
+  const { t } = useTranslation();
+  const month = useMonthParam();
+  const [view, setView] = useState(WHOLE_LIST);
+  const query = useMonthCharges({ month, filter: view.filter, search: view.search ?? '' });
+  const { data } = query;
+  const items = data?.items ?? [];
+  const selection = useSelection(items);
+  const selecting = selection.charges.length > 0;
+  const hasCharges = Boolean(data?.counts.all);
+
+  const [viewedMonth, setViewedMonth] = useState(month);
+  if (viewedMonth !== month) {
+    setViewedMonth(month);
+    setView(WHOLE_LIST);
+    selection.clear();
+  }
+
+  const noMatch =
+    query.isFetching && data?.counts[view.filter] ? (
+      <Spinner />
+    ) : (
+      <EmptyState
+        icon={view.search ? 'search' : 'wallet-outline'}
+        title={
+          view.search
+            ? t('billing.list.noMatch')
+            : t(`billing.list.none.${view.filter}`, { month: monthName(month) })
+        }
+        action={{
+          label: t('billing.list.showAll'),
+          variant: 'secondary',
+          onPress: () => setView(WHOLE_LIST),
+        }}
+      />
+    );
+
+  return (
+    <TabScreen
+      title={t('common.tabs.billing')}
+      scroll={false}
+      actions={
+        <>
+          <MonthStepper month={month} onChange={(chosen) => router.setParams({ month: chosen })} />
+          <MonthMenu month={month} />
+        </>
+      }
+      footer={selecting && <SelectionBar selection={selection} />}
+    >
+      <PagedList
+        query={query}
+        items={items}
+        keyOf={(charge) => charge.id}
+        renderItem={(charge) => (
+          <SelectableRow
+            charge={charge}
+            selected={selection.has(charge)}
+            selecting={selecting}
+            onToggle={selection.toggle}
+          />
+        )}
+        empty={hasCharges ? noMatch : <NoCharges month={month} />}
+        header={
+          data && (
+            <>
+              {/* A search takes the figures' room, so that its results show above the keyboard. */}
+              {view.search === null && (
+                <MonthTotals summary={data} onFilter={(filter) => setView({ ...view, filter })} />
+              )}
+              {view.search === null && hasCharges && <MonthActions month={month} />}
+              {hasCharges && <ListControls counts={data.counts} view={view} onChange={setView} />}
+            </>
+          )
+        }
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useChargeCommands } from '@/hooks/use-charge';
+import { haptics } from '@/lib/device/haptics';
+import { toast } from '@/lib/toast';
+import { LIMITS } from '@shared/domain/limits';
+import { sumCents } from '@shared/domain/money';
+import { shownName } from '../charge-text';
+import { CountAndTotal } from '../count-and-total';
+import type { Selection } from './use-selection';
+
+const showFailure = ({ message }: Error): void => toast.error(message);
+
+export function SelectionBar({ selection: { charges, clear } }: { selection: Selection }): ReactElement {
+  const { t } = useTranslation();
+  const { markPaid, markManyPaid } = useChargeCommands();
+  const count = charges.length;
+  const withReceipt = charges.filter((charge) => charge.pendingReceipt).length;
+
+  async function pay(): Promise<void> {
+    if (count > LIMITS.chargesAtOnce)
+      return toast.error(t('billing.selection.tooMany', { max: LIMITS.chargesAtOnce }));
+    const single = count === 1 ? charges[0] : undefined;
+    clear();
+    const { undo } = await (single ? markPaid(single) : markManyPaid(charges));
+    haptics.success();
+    toast.undo(
+      single
+        ? t('billing.selection.paidOne', { name: shownName(single.client.name) })
+        : t('billing.selection.paidMany', { count }),
+      () => void undo().catch(showFailure),
+    );
+  }
+
+  return (
+    <>
+      <CountAndTotal count={count} cents={sumCents(charges, (charge) => charge.balanceCents)} />
+      {withReceipt > 0 && (
+        <Text variant="meta" tone="warning">
+          {t('billing.selection.withReceipt', { count: withReceipt })}
+        </Text>
+      )}
+      <View className="flex-row items-center gap-2">
+        <IconButton icon="close" label={t('billing.selection.clear')} onPress={clear} />
+        <Button
+          className="flex-1"
+          icon="checkmark"
+          label={t('billing.selection.markPaid', { count })}
+          onPress={() => void pay().catch(showFailure)}
+        />
+      </View>
+    </>
+  );
+}
