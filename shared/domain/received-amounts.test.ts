@@ -18,7 +18,7 @@ it.each([
 
 it('adds edited parts up into the total', () => {
   const amounts = withShare(expectedAmounts(balances), 0, '50,5');
-  expect(amounts.total).toBe('200,50');
+  expect(amounts.total).toBe(formatMoney(20_050));
   expect(checkAmounts(amounts, balances).cents).toEqual([5_050, 15_000]);
 });
 

@@ -1,6 +1,6 @@
 import { t } from '../i18n';
 import { spreadPayment } from './charge-state';
-import { formatDecimal, formatMoney, parseAmount, parsePositiveAmount, sumCents } from './money';
+import { formatMoney, parseAmount, parsePositiveAmount, sumCents } from './money';
 
 /** What the professional has typed for one receipt: the total, and each charge's part of it. */
 export interface ReceivedAmounts {
@@ -19,20 +19,20 @@ const sum = (amounts: readonly number[]): number => sumCents(amounts, (cents) =>
 
 /** Balances are always given oldest first. */
 export function expectedAmounts(balances: readonly number[]): ReceivedAmounts {
-  return { total: formatDecimal(sum(balances)), shares: balances.map(formatDecimal) };
+  return { total: formatMoney(sum(balances)), shares: balances.map(formatMoney) };
 }
 
 export function withTotal(balances: readonly number[], total: string): ReceivedAmounts {
-  return { total, shares: spreadPayment(parseAmount(total).value ?? 0, balances).map(formatDecimal) };
+  return { total, shares: spreadPayment(parseAmount(total).value ?? 0, balances).map(formatMoney) };
 }
 
 export function withShare(amounts: ReceivedAmounts, index: number, share: string): ReceivedAmounts {
   const shares = amounts.shares.map((typed, at) => (at === index ? share : typed));
-  return { total: formatDecimal(sumCents(shares, (typed) => parseAmount(typed).value ?? 0)), shares };
+  return { total: formatMoney(sumCents(shares, (typed) => parseAmount(typed).value ?? 0)), shares };
 }
 
 const aboveBalance = (cents: number, balance: number): string | undefined =>
-  cents > balance ? t('receipts.review.aboveBalance', { balance: formatMoney(balance) }) : undefined;
+  cents > balance ? t('charges.error.aboveBalance', { balance: formatMoney(balance) }) : undefined;
 
 export function checkAmounts(amounts: ReceivedAmounts, balances: readonly number[]): CheckedAmounts {
   const shares = amounts.shares.map(parseAmount);

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Notice } from '@/components/ui/notice';
+import type { QueueItem } from '@/hooks/use-review-queue';
+import { useToday } from '@/hooks/use-today';
+import { router } from '@/lib/navigation';
+import { formatDayNear, formatMonthNear } from '@shared/domain/date-format';
+import { formatMoney } from '@shared/domain/money';
+
+interface ReviewHintsProps {
+  item: QueueItem;
+  onUseAmount: (cents: number) => void;
+}
+
+function AmountHint({
+  item: { hints, reading, expectedCents },
+  onUseAmount,
+}: ReviewHintsProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const cents = reading?.amountCents ?? null;
+  if (!reading || cents === null) {
+    const state = reading ? 'unread' : 'reading';
+    return (
+      <Notice
+        icon={reading ? 'eye-outline' : 'scan-outline'}
+        title={t(`receipts.hints.${state}`)}
+        detail={t(`receipts.hints.${state}Hint`)}
+      />
+    );
+  }
+
+  const amount = formatMoney(cents);
+  const read = reading.paidOn
+    ? t('receipts.hints.onDay', { amount, day: formatDayNear(reading.paidOn, today) })
+    : amount;
+  if (cents === expectedCents) {
+    // Green would read as "all is well" beside a warning.
+    const doubtful = hints.scheduled || hints.seenBefore !== null;
+    return (
+      <Notice
+        tone={doubtful ? 'primary' : 'success'}
+        title={t('receipts.hints.matches', { read })}
+        detail={doubtful ? undefined : t('receipts.hints.matchesHint')}
+      />
+    );
+  }
+
+  const short = cents < expectedCents;
+  return (
+    <Notice
+      tone="warning"
+      title={t('receipts.hints.differs', { read })}
+      detail={t(short ? 'receipts.hints.less' : 'receipts.hints.more', {
+        difference: formatMoney(Math.abs(cents - expectedCents)),
+      })}
+      {...(short && { actionLabel: t('receipts.hints.useRead'), onPress: () => onUseAmount(cents) })}
+    />
+  );
+}
+
+/** What the server noticed, the gravest first. None of it decides anything. */
+export function ReviewHints({ item, onUseAmount }: ReviewHintsProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { seenBefore, scheduled } = item.hints;
+  return (
+    <View aria-live="polite" className="gap-2">
+      {seenBefore && (
+        <Notice
+          tone={seenBefore.decision === 'approved' ? 'error' : 'warning'}
+          icon="copy-outline"
+          title={t(`receipts.hints.seenBefore.${seenBefore.by}`)}
+          detail={t('receipts.hints.earlierUse', {
+            name: seenBefore.clientName || t('common.removedClient'),
+            month: formatMonthNear(seenBefore.month, today),
+            outcome: t(`receipts.hints.outcome.${seenBefore.decision ?? 'waiting'}`),
+          })}
+          onPress={() => router.push(`/charge/${seenBefore.chargeId}`)}
+        />
+      )}
+      {scheduled && (
+        <Notice
+          tone="warning"
+          icon="calendar-outline"
+          title={t('receipts.hints.scheduled')}
+          detail={t('receipts.hints.scheduledHint')}
+        />
+      )}
+      <AmountHint item={item} onUseAmount={onUseAmount} />
+    </View>
+  );
+}
