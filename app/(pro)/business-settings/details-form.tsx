@@ -1,0 +1,1 @@
+export { DetailsForm as default } from '@/components/business/details-form';

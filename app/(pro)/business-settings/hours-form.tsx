@@ -1,0 +1,1 @@
+export { HoursForm as default } from '@/components/business/hours-form';

@@ -1,0 +1,1 @@
+export { PixForm as default } from '@/components/business/pix-form';

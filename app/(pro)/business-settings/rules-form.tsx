@@ -1,0 +1,1 @@
+export { RulesForm as default } from '@/components/business/rules-form';
