@@ -3,6 +3,7 @@ import { showMessage, type MessageOptions } from 'react-native-flash-message';
 
 export interface ToastMessage extends MessageOptions {
   onUndo?: () => void;
+  onOpen?: () => void;
 }
 
 function show(options: ToastMessage): void {
@@ -14,6 +15,9 @@ export const toast = {
   success: (message: string): void => show({ message, type: 'success', duration: 3_000 }),
   /** At the top, where neither the keyboard nor a sheet hides it. */
   error: (message: string): void => show({ message, type: 'danger', duration: 6_000, position: 'top' }),
+  /** A message from the server, where the system may not show it. */
+  notice: (message: string, description: string, onOpen: () => void): void =>
+    show({ message, description, type: 'info', duration: 6_000, position: 'top', onOpen }),
   undo: (message: string, onUndo: () => void): void =>
     show({ message, type: 'success', duration: 5_000, onUndo }),
 };

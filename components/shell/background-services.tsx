@@ -1,4 +1,7 @@
-/** Mounted once while someone is signed in: the place for hooks that work with no screen of their own. */
-export function BackgroundServices(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { MessageDelivery } from '@/components/messages/message-delivery';
+
+/** Mounted once while someone is signed in: the place for whatever works with no screen of its own. */
+export function BackgroundServices(): ReactElement {
+  return <MessageDelivery />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Segmented } from '@/components/ui/segmented';
+import { useUnreadCount } from '@/hooks/use-messages';
 import { useSession } from '@/hooks/use-session';
 import { haptics } from '@/lib/device/haptics';
 import { router } from '@/lib/navigation';
@@ -13,7 +14,7 @@ import { HOMES } from './home-redirect';
 export function ModeBar(): ReactElement {
   const { t } = useTranslation();
   const { mode, hasBusiness } = useSession();
-  const unread = 0;
+  const unread = useUnreadCount();
 
   function switchTo(next: Mode): void {
     if (next === mode) return;

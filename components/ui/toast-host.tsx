@@ -12,24 +12,42 @@ import { Touchable } from './touchable';
 // Clear of the tab bar and of a screen's footer.
 const BOTTOM_CLEARANCE = 88;
 
-function Toast({ message: { message, type, onUndo } }: { message: ToastMessage }): ReactElement {
+function Toast({
+  message: { message, description, type, onUndo, onOpen },
+}: {
+  message: ToastMessage;
+}): ReactElement {
   const { t } = useTranslation();
   const failed = type === 'danger';
+  const action = onUndo ?? onOpen;
+  const actionLabel = t(onUndo ? 'common.undo' : onOpen ? 'messages.open' : 'common.close');
   return (
     <View className={FORM_COLUMN}>
-      <View role="alert" className={cx('min-h-12 flex-row items-center gap-2.5 rounded-control pl-3.5 pr-1', failed ? 'bg-error-text' : 'bg-ink')}>
-        <Icon name={failed ? 'alert-circle' : 'checkmark-circle'} tone="onPrimary" />
-        <Text className="flex-1 py-3 font-semibold text-base text-on-primary">{message}</Text>
+      <View
+        role="alert"
+        className={cx(
+          'min-h-12 flex-row items-center gap-2.5 rounded-control pl-3.5 pr-1',
+          failed ? 'bg-error-text' : 'bg-ink',
+        )}
+      >
+        <Icon
+          name={failed ? 'alert-circle' : onOpen ? 'notifications' : 'checkmark-circle'}
+          tone="onPrimary"
+        />
+        <View className="flex-1 py-3">
+          <Text className="font-semibold text-base text-on-primary">{message}</Text>
+          {description ? <Text className="font-normal text-sm text-on-primary">{description}</Text> : null}
+        </View>
         <Touchable
-          aria-label={t(onUndo ? 'common.undo' : 'common.close')}
+          aria-label={actionLabel}
           className="min-h-11 min-w-11 items-center justify-center px-3"
           onPress={() => {
             hideMessage();
-            onUndo?.();
+            action?.();
           }}
         >
-          {onUndo ? (
-            <Text className="font-bold text-base text-on-primary underline">{t('common.undo')}</Text>
+          {action ? (
+            <Text className="font-bold text-base text-on-primary underline">{actionLabel}</Text>
           ) : (
             <Icon name="close" size={18} tone="onPrimary" />
           )}

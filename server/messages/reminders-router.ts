@@ -1,6 +1,7 @@
-import { byCharge, pageOnly } from '@shared/schemas/messages';
+import { byCharge, pageOnly, remindersPause } from '@shared/schemas/messages';
 import { ownerProcedure, router } from '../trpc';
 import { listFollowUps } from './follow-up';
+import { pauseReminders } from './pause';
 import { remindNow } from './remind-now';
 import { reminderHistory, reminderStateOf } from './reminder-state';
 
@@ -15,5 +16,10 @@ export const remindersRouter = router({
     return { channel, nextDays, sendNowRefusal, history: await reminderHistory(scope, input.chargeId) };
   }),
   sendNow: ownerProcedure.input(byCharge).mutation(({ ctx, input }) => remindNow(ctx, input.chargeId)),
+  pause: ownerProcedure
+    .input(remindersPause)
+    .mutation(({ ctx, input }) =>
+      ctx.write(input.commandId, (write) => pauseReminders(write, input.chargeId, input.until)),
+    ),
   followUp: ownerProcedure.input(pageOnly).query(({ ctx, input }) => listFollowUps(ctx, input)),
 });

@@ -5,6 +5,7 @@ import { useOutbox } from '@/lib/outbox';
 import { useSessionStore } from '@/lib/session';
 import { saveSignIn } from '@/lib/session/stored-sign-in';
 import { network } from './fake-network';
+import { phone } from './fake-notifications';
 import { secrets } from './fake-secure-store';
 
 const REAL_TIMERS = [
@@ -51,6 +52,7 @@ export function fakeBackend(options) {
   beforeEach(async () => {
     startClock();
     network.reset();
+    phone.reset();
     secrets.clear();
     await AsyncStorage.clear();
   });

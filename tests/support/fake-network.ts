@@ -2,6 +2,9 @@ import { request as httpRequest } from 'node:http';
 
 const BOUNDARY = 'fake-network-boundary';
 const listeners = new Set();
+const streams = new Set();
+
+const onTestServer = (url) => url.replace(/^https?:\/\/[^/]+/, network.serverUrl);
 
 /**
  * The wire between the app and the real routes, which run in this process over an in-memory database.
@@ -35,6 +38,7 @@ const netInfoState = () => ({
 
 function setConnected(connected) {
   network.connected = connected;
+  if (!connected) streams.forEach((stream) => stream.destroy());
   listeners.forEach((listener) => listener(netInfoState()));
 }
 
@@ -62,19 +66,22 @@ function multipart({ fields, file }) {
 function deliver({ method, url, headers, body, binary, onProgress }) {
   const isUpload = typeof body === 'object';
   const contentType = isUpload && { 'content-type': `multipart/form-data; boundary=${BOUNDARY}` };
-  const target = url.replace(/^https?:\/\/[^/]+/, network.serverUrl);
   return new Promise((resolve, reject) => {
-    httpRequest(target, { method, headers: { ...headers, ...contentType }, agent: false }, (response) => {
-      if (isUpload) onProgress(1);
-      response.toArray().then((chunks) => {
-        const bytes = Buffer.concat(chunks);
-        resolve({
-          status: response.statusCode,
-          header: (name) => response.headers[name] ?? null,
-          body: binary ? new Uint8Array(bytes).buffer : bytes.toString(),
-        });
-      }, reject);
-    })
+    httpRequest(
+      onTestServer(url),
+      { method, headers: { ...headers, ...contentType }, agent: false },
+      (response) => {
+        if (isUpload) onProgress(1);
+        response.toArray().then((chunks) => {
+          const bytes = Buffer.concat(chunks);
+          resolve({
+            status: response.statusCode,
+            header: (name) => response.headers[name] ?? null,
+            body: binary ? new Uint8Array(bytes).buffer : bytes.toString(),
+          });
+        }, reject);
+      },
+    )
       .on('error', reject)
       .end(isUpload ? multipart(body) : body);
   });
@@ -87,5 +94,23 @@ export function transport(request) {
     request.signal.addEventListener('abort', () => reject(new Error('Aborted')));
     const send = () => deliver(request);
     Promise.resolve(network.intercept ? network.intercept(request, send) : send()).then(resolve, reject);
+  });
+}
+
+/** Stands in for `expo/fetch`, which carries the live stream. */
+export function fetch(url, { headers, signal }) {
+  return new Promise((resolve, reject) => {
+    if (!network.connected || !network.serverUrl) throw new Error('The network is cut');
+    const stream = httpRequest(onTestServer(url), { headers, agent: false }, (response) => {
+      const chunks = response[Symbol.asyncIterator]();
+      const status = response.statusCode;
+      resolve({ status, ok: status === 200, body: { getReader: () => ({ read: () => chunks.next() }) } });
+    });
+    streams.add(stream);
+    stream
+      .on('error', reject)
+      .on('close', () => streams.delete(stream))
+      .end();
+    signal.addEventListener('abort', () => stream.destroy());
   });
 }

@@ -13,6 +13,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./fake-network').fakeNetInfo);
 jest.mock('@/lib/api/transport', () => jest.requireActual('./fake-network'));
 jest.mock('@/constants/server', () => ({ SERVER_URL: 'http://server.test' }));
+jest.mock('expo/fetch', () => jest.requireActual('./fake-network'));
+jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications'));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => undefined),
+}));
 jest.mock('expo-secure-store', () => jest.requireActual('./fake-secure-store'));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => jest.requireActual('node:crypto').randomFillSync(array),

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { StatusChip } from '@/components/ui/status-chip';
+import { Text } from '@/components/ui/text';
+import type { Tone } from '@/components/ui/theme';
+import type { InboxMessage } from '@/hooks/use-messages';
+import { useToday } from '@/hooks/use-today';
+import { capitalize, formatDayRelative } from '@shared/domain/date-format';
+import type { MessageKind } from '@shared/domain/message';
+import { wallClockIn } from '@shared/domain/zone';
+
+const LOOKS: Record<MessageKind, [IconName, Tone]> = {
+  reminder: ['alarm-outline', 'warning'],
+  chargeIssued: ['wallet-outline', 'primary'],
+  chargeChanged: ['create-outline', 'primary'],
+  chargeVoided: ['close-circle-outline', 'muted'],
+  paymentApproved: ['checkmark-circle-outline', 'success'],
+  receiptRejected: ['alert-circle-outline', 'error'],
+  receiptSent: ['document-attach-outline', 'primary'],
+  sessionRescheduled: ['swap-horizontal-outline', 'warning'],
+  sessionCancelled: ['close-circle-outline', 'error'],
+  clientUnlinked: ['person-remove-outline', 'warning'],
+};
+
+interface MessageCardProps {
+  message: InboxMessage;
+  isNew: boolean;
+  timeZone: string;
+  onPress: () => void;
+}
+
+export function MessageCard({ message, isNew, timeZone, onPress }: MessageCardProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday(timeZone);
+  const [icon, tone] = LOOKS[message.kind];
+  const { day, time } = wallClockIn(message.createdAt, timeZone);
+  return (
+    <Card onPress={onPress} className="flex-row gap-2.5">
+      <Icon name={icon} tone={tone} />
+      <View className="flex-1 gap-1">
+        <View className="flex-row items-start gap-2">
+          <Text variant="row" className="flex-1">
+            {message.title}
+          </Text>
+          {isNew && <StatusChip label={t('messages.inbox.isNew')} icon="ellipse" tone="primary" />}
+        </View>
+        <Text>{message.body}</Text>
+        <Text variant="meta">
+          {t('messages.inbox.when', { day: capitalize(formatDayRelative(day, today)), time })}
+        </Text>
+      </View>
+    </Card>
+  );
+}

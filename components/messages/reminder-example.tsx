@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { SectionLabel } from '@/components/ui/section-label';
+import { Text } from '@/components/ui/text';
+import { useBusiness } from '@/hooks/use-session';
+import { useToday } from '@/hooks/use-today';
+import { dayInMonth, monthOf } from '@shared/domain/calendar';
+import { formatDayShort } from '@shared/domain/date-format';
+import { plannedReminderDays } from '@shared/domain/reminder-dates';
+import { reminderSms, reminderText } from '@shared/domain/reminder-text';
+
+const EXAMPLE_CENTS = 30_000;
+
+interface ReminderExampleProps {
+  /** Undefined while the typed value is not valid. */
+  daysAfterDue: number | undefined;
+  withSms: boolean;
+}
+
+/** The dates and words that these settings give for a charge of this month. */
+export function ReminderExample({ daysAfterDue, withSms }: ReminderExampleProps): ReactElement {
+  const { t } = useTranslation();
+  const { name, dueDay } = useBusiness();
+  const today = useToday();
+  const charge = {
+    month: monthOf(today),
+    dueDate: dayInMonth(monthOf(today), dueDay),
+    balanceCents: EXAMPLE_CENTS,
+  };
+  const [first = '', second = '', third = ''] = plannedReminderDays(charge.dueDate, daysAfterDue ?? 0).map(
+    formatDayShort,
+  );
+  const { title, body } = reminderText(name, [charge], today);
+  return (
+    <>
+      {daysAfterDue !== undefined && (
+        <Notice
+          icon="calendar-outline"
+          title={t('messages.settings.dates', { due: formatDayShort(charge.dueDate), first, second, third })}
+        />
+      )}
+      <SectionLabel>{t('messages.settings.example')}</SectionLabel>
+      <Card className="gap-1">
+        <Text variant="row">{title}</Text>
+        <Text>{body}</Text>
+      </Card>
+      {withSms && (
+        <>
+          <SectionLabel>{t('messages.settings.smsExample')}</SectionLabel>
+          <Card>
+            <Text>{reminderSms(name, [charge], today)}</Text>
+          </Card>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+/** Stands in for expo-notifications: a tray, the system's schedule, a permission, and taps. */
+export const phone = {
+  reset: () =>
+    Object.assign(phone, {
+      permission: 'undetermined',
+      answer: 'granted',
+      tray: [],
+      schedule: new Map(),
+      launchedBy: null,
+    }),
+  tapListeners: new Set(),
+
+  tap: (request) => phone.tapListeners.forEach((listener) => listener({ notification: { request } })),
+
+  /** Moves to the tray whatever is due by the clock. */
+  fireDue() {
+    for (const [identifier, request] of phone.schedule) {
+      if (request.trigger.date > new Date()) continue;
+      phone.schedule.delete(identifier);
+      phone.tray.push(request);
+    }
+  },
+};
+phone.reset();
+
+export const AndroidImportance = { HIGH: 6 };
+export const SchedulableTriggerInputTypes = { DATE: 'date' };
+export const setNotificationHandler = () => undefined;
+export const setNotificationChannelAsync = async () => null;
+
+export const getPermissionsAsync = async () => ({
+  status: phone.permission,
+  granted: phone.permission === 'granted',
+  canAskAgain: phone.permission !== 'denied',
+  expires: 'never',
+});
+
+export function requestPermissionsAsync() {
+  phone.permission = phone.answer;
+  return getPermissionsAsync();
+}
+
+export async function scheduleNotificationAsync(request) {
+  if (request.trigger?.type === 'date') phone.schedule.set(request.identifier, request);
+  else phone.tray.push(request);
+  return request.identifier;
+}
+
+export const getAllScheduledNotificationsAsync = async () => [...phone.schedule.values()];
+export const cancelScheduledNotificationAsync = async (identifier) => void phone.schedule.delete(identifier);
+export const cancelAllScheduledNotificationsAsync = async () => phone.schedule.clear();
+export const dismissAllNotificationsAsync = async () => void (phone.tray = []);
+export const getLastNotificationResponse = () =>
+  phone.launchedBy && { notification: { request: phone.launchedBy } };
+export const clearLastNotificationResponse = () => void (phone.launchedBy = null);
+
+export function addNotificationResponseReceivedListener(listener) {
+  phone.tapListeners.add(listener);
+  return { remove: () => phone.tapListeners.delete(listener) };
+}
