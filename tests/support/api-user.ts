@@ -25,6 +25,7 @@ export function apiUser(url, { token, user }) {
   }
 
   return {
+    url,
     token,
     user,
     api: createTRPCClient({ links: [httpLink({ url: `${url}/trpc`, headers })] }),
