@@ -1,1 +1,4 @@
 import 'expo-router/entry';
+import { startPhone } from './components/shell/start-phone';
+
+startPhone();

@@ -1,0 +1,2 @@
+/** A browser has no widgets, background task or crash service. */
+export function startPhone(): void {}

@@ -1,0 +1,37 @@
+import { openCrashService, type CrashService } from './device/crashlytics';
+import { useSessionStore } from './session';
+
+let service: CrashService | null = null;
+
+/** An error's message may quote a note or a name, so a report keeps only its kind and its stack frames. */
+function withoutMessage(thrown: unknown): Error {
+  if (!(thrown instanceof Error)) return new Error(typeof thrown);
+  const frames = (thrown.stack ?? '')
+    .replace(thrown.message, '')
+    .split('\n')
+    .filter((line) => /^\s+at .*(:\d+:\d+|native)\)?$/.test(line));
+  return Object.assign(new Error(thrown.name), { stack: [thrown.name, ...frames].join('\n') });
+}
+
+/** For an error that the app survived. */
+export function reportError(error: unknown): void {
+  service?.recordError(withoutMessage(error));
+}
+
+/** Reports carry the signed-in user's id, and nothing else about them. */
+export function startCrashReports(): () => void {
+  service = openCrashService();
+  if (!service) return () => {};
+
+  // Opening the service installed its handler of uncaught errors. In development the red box needs the message.
+  const report = ErrorUtils.getGlobalHandler();
+  if (!__DEV__) ErrorUtils.setGlobalHandler((error, fatal) => report(withoutMessage(error), fatal));
+
+  let identified: string | undefined;
+  return useSessionStore.subscribe(({ status, me }) => {
+    const userId = status === 'signedIn' && me ? me.user.id : '';
+    if (status === 'loading' || userId === identified) return;
+    identified = userId;
+    void service?.setUserId(userId);
+  });
+}
