@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { api, newCommandId, refreshAll, trpc, type ApiError, type RouterOutputs } from '@/lib/api';
+import { api, refreshAll, trpc, type ApiError, type RouterOutputs } from '@/lib/api';
 import type { PreparedReceipt } from '@/lib/device/prepare-receipt';
 import { chargeAllows } from '@shared/domain/charge-state';
 import { LIMITS } from '@shared/domain/limits';
+import { useCommand } from './use-command';
 import type { Loaded } from './use-loaded';
 
 type Charge = RouterOutputs['charges']['get'];
@@ -86,8 +87,6 @@ export function useWithdrawReceipt(): { withdraw: (id: string) => Promise<unknow
     meta: { refresh: false },
     onSettled: () => void refreshAll(),
   });
-  return {
-    withdraw: (id) => mutation.mutateAsync({ id, commandId: newCommandId() }),
-    withdrawing: mutation.isPending,
-  };
+  const send = useCommand(mutation);
+  return { withdraw: (id) => send({ id }), withdrawing: mutation.isPending };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChargeChip } from '@/components/billing/charge-chip';
-import { chargeTitle, dueText } from '@/components/receipts/charge-words';
+import { chargeTitle, monthAndDue, studentOf } from '@/components/receipts/charge-words';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
@@ -10,7 +10,6 @@ import { Touchable } from '@/components/ui/touchable';
 import type { OwedCharge } from '@/hooks/use-owed';
 import { useToday } from '@/hooks/use-today';
 import { router } from '@/lib/navigation';
-import { capitalize } from '@shared/domain/date-format';
 import { formatMoney, sumCents } from '@shared/domain/money';
 
 const MAX_LINES = 5;
@@ -71,8 +70,8 @@ export function OwedChargeEntry({ charge, prominent, tick }: OwedChargeEntryProp
       <View className="flex-1 gap-2">
         <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
           <View className="shrink grow basis-[8rem] gap-0.5">
-            <Text variant="row">{title}</Text>
-            <Text variant="meta">{capitalize(dueText(charge, today))}</Text>
+            <Text variant="row">{studentOf(charge)}</Text>
+            <Text variant="meta">{monthAndDue(charge, today)}</Text>
           </View>
           <ChargeChip charge={charge} />
         </View>

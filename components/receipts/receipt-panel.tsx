@@ -92,7 +92,7 @@ export function ReceiptPanel({
           className="absolute bottom-5 left-5"
         />
       )}
-      <View className="absolute bottom-2.5 right-2.5">
+      <View className="absolute bottom-4 right-4">
         <IconButton
           icon="expand-outline"
           label={t('receipts.viewer.expand')}

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChargeChip } from '@/components/billing/charge-chip';
-import { dueText, monthTitle, studentsOf } from '@/components/receipts/charge-words';
+import { monthAndDue, studentsOf } from '@/components/receipts/charge-words';
 import { ReceiptPreview } from '@/components/receipts/receipt-preview';
 import { RejectSheet } from '@/components/receipts/reject-sheet';
 import { StackScreen } from '@/components/shell/stack-screen';
@@ -35,7 +35,7 @@ function ExpectedRow({ item: { charges, expectedCents } }: { item: QueueItem }):
       subtitle={
         charges.length > 1
           ? t('receipts.review.covers', { count: charges.length })
-          : `${monthTitle(first, today)} · ${dueText(first, today)}`
+          : monthAndDue(first, today)
       }
       trailing={
         <>
@@ -97,7 +97,7 @@ export function ReceiptReview({
       backTo="/billing"
       actions={headerActions}
       footer={
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row gap-2">
           <Button
             className="grow"
             variant="danger"
@@ -106,7 +106,7 @@ export function ReceiptReview({
             onPress={() => setRejecting(true)}
           />
           <Button
-            className="grow-[3]"
+            className="shrink grow-[3]"
             icon="checkmark"
             label={approveLabel}
             disabled={!settled}

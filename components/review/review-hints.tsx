@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shownName } from '@/components/billing/charge-text';
 import { Notice } from '@/components/ui/notice';
 import type { QueueItem } from '@/hooks/use-review-queue';
 import { useToday } from '@/hooks/use-today';
@@ -51,7 +52,7 @@ function AmountHint({
   return (
     <Notice
       tone="warning"
-      title={t('receipts.hints.differs', { read })}
+      title={t('receipts.hints.differs', { read: amount })}
       detail={t(short ? 'receipts.hints.less' : 'receipts.hints.more', {
         difference: formatMoney(Math.abs(cents - expectedCents)),
       })}
@@ -73,7 +74,7 @@ export function ReviewHints({ item, onUseAmount }: ReviewHintsProps): ReactEleme
           icon="copy-outline"
           title={t(`receipts.hints.seenBefore.${seenBefore.by}`)}
           detail={t('receipts.hints.earlierUse', {
-            name: seenBefore.clientName || t('common.removedClient'),
+            name: shownName(seenBefore.clientName),
             month: formatMonthNear(seenBefore.month, today),
             outcome: t(`receipts.hints.outcome.${seenBefore.decision ?? 'waiting'}`),
           })}

@@ -3,20 +3,20 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { PDFDocumentProxy } from 'unpdf/pdfjs';
 import type { PdfViewProps } from './viewer-props';
 
-const PAGE_PIXELS = 1_400;
+// Twice the shown width stays sharp on dense screens; the cap keeps a canvas within what Safari allows.
+const DENSITY = 2;
+const MAX_PAGE_PIXELS = 1_600;
 const MAX_PAGE_RATIO = 6;
 const A4_RATIO = 210 / 297;
 
-/** Holds pixels only while it is near the screen, so a long document costs as much as a short one. */
-function PdfPage({
-  pdf,
-  number,
-  label,
-}: {
+interface PdfPageProps {
   pdf: PDFDocumentProxy;
   number: number;
-  label: string;
-}): ReactElement {
+  zoom: number;
+}
+
+/** Holds pixels only while it is near the screen, so a long document costs as much as a short one. */
+function PdfPage({ pdf, number, zoom }: PdfPageProps): ReactElement {
   const frame = useRef<HTMLDivElement>(null);
   const [ratio, setRatio] = useState(A4_RATIO);
 
@@ -28,7 +28,8 @@ function PdfPage({
     const draw = async (): Promise<void> => {
       const page = await pdf.getPage(number);
       const { width, height } = page.getViewport({ scale: 1 });
-      const scale = PAGE_PIXELS / Math.max(width, height / MAX_PAGE_RATIO);
+      const pixels = Math.min(MAX_PAGE_PIXELS, element.clientWidth * DENSITY);
+      const scale = pixels / Math.max(width, height / MAX_PAGE_RATIO);
       const canvas = Object.assign(document.createElement('canvas'), {
         width: width * scale,
         height: height * scale,
@@ -49,10 +50,15 @@ function PdfPage({
     );
     observer.observe(element);
     return () => observer.disconnect();
-  }, [pdf, number]);
+  }, [pdf, number, zoom]);
 
   return (
-    <div ref={frame} role="img" aria-label={label} style={{ aspectRatio: ratio, background: 'white' }} />
+    <div
+      ref={frame}
+      role="img"
+      aria-label={t('receipts.viewer.page', { number, total: pdf.numPages })}
+      style={{ aspectRatio: ratio, background: 'white' }}
+    />
   );
 }
 
@@ -99,12 +105,7 @@ export function PdfView({ uri, label, zoom, onLoad, onError }: PdfViewProps): Re
     >
       {pdf &&
         Array.from({ length: pdf.numPages }, (_, index) => (
-          <PdfPage
-            key={index}
-            pdf={pdf}
-            number={index + 1}
-            label={t('receipts.viewer.page', { number: index + 1, total: pdf.numPages })}
-          />
+          <PdfPage key={index} pdf={pdf} number={index + 1} zoom={zoom} />
         ))}
     </div>
   );

@@ -1,6 +1,7 @@
 import { t } from '../i18n';
 import { spreadPayment } from './charge-state';
 import { formatMoney, parseAmount, parsePositiveAmount, sumCents } from './money';
+import type { Parsed } from './parsed';
 
 /** What the professional has typed for one receipt: the total, and each charge's part of it. */
 export interface ReceivedAmounts {
@@ -41,9 +42,15 @@ export function checkAmounts(amounts: ReceivedAmounts, balances: readonly number
   );
   if (shareErrors.some(Boolean)) return { shareErrors };
 
-  const total = parsePositiveAmount(amounts.total);
-  const totalError = total.error ?? aboveBalance(total.value ?? 0, sum(balances));
+  const totalError = parsePayment(amounts.total, sum(balances)).error;
   return totalError
     ? { totalError, shareErrors }
     : { cents: shares.map((share) => share.value ?? 0), shareErrors };
+}
+
+/** An amount received against a balance, which it may not pass. */
+export function parsePayment(typed: string, balance: number): Parsed<number> {
+  const amount = parsePositiveAmount(typed);
+  const error = aboveBalance(amount.value ?? 0, balance);
+  return error ? { error } : amount;
 }

@@ -123,7 +123,7 @@ export const receipts = {
     approvePart: 'Registrar {{amount}}',
     reject: 'Recusar',
     skip: 'Deixar para depois',
-    covers: 'Um comprovante para {{count}} cobranças',
+    covers: '{{count}} cobranças juntas',
     balance: 'Saldo de {{amount}}',
     approved: 'Pagamento de {{amount}} registrado: {{name}}.',
     rejected: 'Comprovante de {{name}} recusado.',

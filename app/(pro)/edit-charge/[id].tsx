@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { EditChargeScreen } from '@/components/charge/charge-form';
+import { useLocalSearchParams } from '@/lib/navigation';
+
+export default function EditChargeRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EditChargeScreen key={id} id={id} />;
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChargeRow } from '@/components/billing/charge-row';
+import { shownName } from '@/components/billing/charge-text';
+import { TotalTile } from '@/components/billing/total-tile';
+import { StackScreen } from '@/components/shell/stack-screen';
+import { Avatar } from '@/components/ui/avatar';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { PagedList } from '@/components/ui/paged-list';
+import { useOverlay } from '@/hooks/use-overlay';
+import { useStatement } from '@/hooks/use-statement';
+import { sumCents } from '@shared/domain/money';
+
+export function StatementScreen({ clientId }: { clientId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useStatement(clientId);
+  const overlay = useOverlay();
+  const statement = query.data?.pages[0];
+  const stored = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = stored.map(overlay.charge);
+  const unsentCents =
+    sumCents(items, (charge) => charge.paidCents) - sumCents(stored, (charge) => charge.paidCents);
+
+  return (
+    <StackScreen title={t('chargePage.statementPage.title')} scroll={false}>
+      <PagedList
+        query={query}
+        items={items}
+        keyOf={(charge) => charge.id}
+        renderItem={(charge) => <ChargeRow byMonth charge={charge} />}
+        empty={<EmptyState icon="wallet-outline" title={t('chargePage.statementPage.empty')} />}
+        header={
+          statement && (
+            <>
+              <ListRow
+                leading={<Avatar name={statement.client.name} />}
+                title={shownName(statement.client.name)}
+                subtitle={statement.business.name}
+              />
+              <View className="flex-row flex-wrap gap-2">
+                <TotalTile
+                  compact
+                  tone="primary"
+                  label={t('chargePage.statementPage.billed')}
+                  cents={statement.totals.billedCents}
+                />
+                <TotalTile
+                  compact
+                  tone="success"
+                  label={t('chargePage.statementPage.paid')}
+                  cents={statement.totals.paidCents + unsentCents}
+                />
+                <TotalTile
+                  compact
+                  tone={statement.totals.balanceCents > unsentCents ? 'warning' : 'primary'}
+                  label={t('chargePage.statementPage.balance')}
+                  cents={statement.totals.balanceCents - unsentCents}
+                />
+              </View>
+            </>
+          )
+        }
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,137 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { studentOf } from '@/components/receipts/charge-words';
+import { RejectSheet } from '@/components/receipts/reject-sheet';
+import { showActionMenu } from '@/components/ui/action-menu';
+import { attempt } from '@/components/ui/attempt';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { useChargeCommands, type ShownCharge } from '@/hooks/use-charge';
+import { haptics } from '@/lib/device/haptics';
+import { router } from '@/lib/navigation';
+import { toast } from '@/lib/toast';
+import { chargeAllows } from '@shared/domain/charge-state';
+import { formatMoney } from '@shared/domain/money';
+import { PaymentSheet, VoidSheet, type Payment } from './charge-sheets';
+
+interface ChargeActions {
+  menu?: ReactNode;
+  footer?: ReactNode;
+  sheets?: ReactNode;
+}
+
+/** What each side can do with a charge as it stands, in the places of the page where it goes. */
+export function useChargeActions(charge: ShownCharge): ChargeActions {
+  const { t } = useTranslation();
+  const { markPaid, reject } = useChargeCommands();
+  const [sheet, setSheet] = useState<'payment' | 'void' | 'reject'>();
+  const [paying, setPaying] = useState(false);
+  const close = (): void => setSheet(undefined);
+  const openUpload = (): void => router.push(`/send-receipt?chargeIds=${charge.id}`);
+  const unpaid = chargeAllows(charge, 'markPaid');
+  const waiting = chargeAllows(charge, 'reject');
+  const name = studentOf(charge);
+
+  if (charge.side === 'client') {
+    const label = t(waiting ? 'receipts.owed.replace' : 'receipts.owed.send');
+    return {
+      footer: unpaid && (
+        <Button
+          variant={waiting ? 'secondary' : 'primary'}
+          icon="cloud-upload-outline"
+          label={label}
+          onPress={openUpload}
+        />
+      ),
+    };
+  }
+
+  function offerUndo(message: string, { undo }: { undo: () => Promise<void> }): void {
+    haptics.success();
+    toast.undo(message, () => attempt(undo));
+  }
+
+  async function pay(payment?: Payment): Promise<void> {
+    const amount = formatMoney(payment?.amountCents ?? charge.balanceCents);
+    setPaying(true);
+    const decided = await markPaid(charge, payment).finally(() => setPaying(false));
+    offerUndo(t('receipts.review.approved', { name, amount }), decided);
+  }
+
+  const openMenu = (): void =>
+    showActionMenu({
+      title: name,
+      actions: [
+        {
+          label: t('chargePage.edit.title'),
+          icon: 'create-outline',
+          onPress: () => router.push(`/edit-charge/${charge.id}`),
+        },
+        { label: t('chargePage.payments.record'), icon: 'cash-outline', onPress: () => setSheet('payment') },
+        {
+          label: t(waiting ? 'receipts.owed.replace' : 'receipts.send.titlePro'),
+          icon: 'attach',
+          onPress: openUpload,
+        },
+        {
+          label: t('chargePage.void.title'),
+          icon: 'ban-outline',
+          destructive: true,
+          onPress: () =>
+            chargeAllows(charge, 'void') ? setSheet('void') : toast.error(t('charges.refusal.hasPayments')),
+        },
+      ],
+    });
+
+  // A waiting receipt is approved in the queue, where its hints and its other charges are in sight.
+  const buttons = waiting ? (
+    <>
+      <Button
+        className="grow"
+        variant="danger"
+        label={t('receipts.review.reject')}
+        onPress={() => setSheet('reject')}
+      />
+      <Button
+        className="shrink grow-[3]"
+        label={t('chargePage.review')}
+        onPress={() => router.push(`/review?chargeId=${charge.id}`)}
+      />
+    </>
+  ) : (
+    <>
+      <Button
+        className="grow"
+        variant="secondary"
+        label={t('chargePage.otherAmount')}
+        onPress={() => setSheet('payment')}
+      />
+      <Button
+        className="shrink grow-[3]"
+        icon="checkmark"
+        label={t('receipts.review.approve', { count: 1 })}
+        loading={paying}
+        onPress={() => attempt(pay)}
+      />
+    </>
+  );
+
+  return {
+    menu: unpaid && <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={openMenu} />,
+    footer: unpaid && <View className="flex-row gap-2">{buttons}</View>,
+    sheets: (
+      <>
+        {sheet === 'payment' && <PaymentSheet charge={charge} onClose={close} onPay={pay} />}
+        {sheet === 'void' && <VoidSheet charge={charge} onClose={close} />}
+        <RejectSheet
+          visible={sheet === 'reject'}
+          onClose={close}
+          onReject={async (reason) =>
+            offerUndo(t('receipts.review.rejected', { name }), await reject(charge, reason))
+          }
+        />
+      </>
+    ),
+  };
+}
