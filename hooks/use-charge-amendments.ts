@@ -1,27 +1,24 @@
-import { useMutation } from '@tanstack/react-query';
 import { api, refreshAll, type RouterInputs } from '@/lib/api';
 import { flush } from '@/lib/outbox';
 import { useCommand } from './use-command';
 
-type Inputs = RouterInputs['charges'];
-
-function useAmendment<Input extends { commandId?: string }>(
-  send: (input: Input) => Promise<unknown>,
-): (input: Input) => Promise<unknown> {
-  return useCommand(
-    useMutation({
-      // The version on screen counts the queued decisions, so they go first.
-      mutationFn: (input: Input) => flush().then(() => send(input)),
-      meta: { refresh: false },
-      onSuccess: refreshAll,
-      onError: () => void refreshAll(),
-    }),
-  );
-}
+type Amend<Input> = (input: Input) => Promise<unknown>;
 
 /** Editing and voiding change what can be billed, so they need a connection. */
-export const useEditCharge = () =>
-  useAmendment((input: Inputs['edit']) => api.trpc.charges.edit.mutate(input));
+function useAmendment<Input extends { commandId?: string }>(send: Amend<Input>): Amend<Input> {
+  return useCommand({
+    async mutateAsync(input: Input) {
+      // The version on screen counts the queued decisions, so they go first.
+      await flush();
+      return send(input).finally(refreshAll);
+    },
+  });
+}
 
-export const useVoidCharge = () =>
-  useAmendment((input: Inputs['void']) => api.trpc.charges.void.mutate(input));
+export function useEditCharge(): Amend<RouterInputs['charges']['edit']> {
+  return useAmendment(api.trpc.charges.edit.mutate);
+}
+
+export function useVoidCharge(): Amend<RouterInputs['charges']['void']> {
+  return useAmendment(api.trpc.charges.void.mutate);
+}

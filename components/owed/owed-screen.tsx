@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChargeChip } from '@/components/billing/charge-chip';
+import { NotificationHint } from '@/components/messages/notification-hint';
 import { chargeTitle } from '@/components/receipts/charge-words';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { Avatar } from '@/components/ui/avatar';
@@ -66,7 +67,10 @@ export function OwedScreen(): ReactElement {
         }
         renderItem={(item, index) =>
           'toPay' in item ? (
-            <OwedCard group={item} />
+            <View className="gap-2">
+              <OwedCard group={item} />
+              {index === groups.length - 1 && <NotificationHint />}
+            </View>
           ) : (
             <View className="gap-2">
               {index === groups.length && <SectionLabel>{t('receipts.owed.paid')}</SectionLabel>}
