@@ -5,6 +5,7 @@ import { dayIn } from '@shared/domain/zone';
 import { api, queryClient, type Me } from '../api';
 import { useConnection } from '../api/connection';
 import { KEPT, reviewQueue, savedAgenda, savedCharges } from '../api/saved-copies';
+import { saveScreens } from './save-screens';
 import { useSessionStore } from './session-store';
 
 const cached = createTRPCQueryUtils({ client: api.trpc, queryClient });
@@ -66,6 +67,7 @@ export function saveForOffline(): () => void {
     saving = false;
     if (changedWhileSaving) void queryClient.invalidateQueries({ queryKey: [['saved']] });
     changedWhileSaving = false;
+    await saveScreens();
   }
 
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {

@@ -121,3 +121,8 @@ export async function screenshot(page, name) {
   await page.screenshot({ path, animations: 'disabled' });
   return path;
 }
+
+/** Waits until the app has saved its screens and its copies of the data, as it does once it is idle. */
+export async function untilReadyForOffline(page) {
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+}

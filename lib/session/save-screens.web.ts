@@ -1,0 +1,34 @@
+import { ctx as routes } from 'expo-router/_ctx';
+
+let started = false;
+
+/** Keeps the files that this page has loaded, and drops those of earlier releases. */
+async function saveLoadedFiles(): Promise<void> {
+  const observer = new PerformanceObserver(() => undefined);
+  observer.observe({ type: 'resource', buffered: true });
+  const loaded = observer.takeRecords().map(({ name }) => name);
+  observer.disconnect();
+  const files = new Set(loaded.filter((url) => /^\/(_expo|assets)\//.test(new URL(url).pathname)));
+  const cache = await caches.open('app');
+  const held = new Set((await cache.keys()).map(({ url }) => url));
+  const page = `${location.origin}/`;
+  await cache.addAll([page, ...[...files].filter((url) => !held.has(url))]);
+  await Promise.all([...held].map((url) => url !== page && !files.has(url) && cache.delete(url)));
+}
+
+/** On the web each screen is a file that loads on first use, which offline would be too late. */
+export async function saveScreens(): Promise<void> {
+  if (started) return;
+  started = true;
+  try {
+    for (const route of routes.keys()) await routes(route);
+    // Plain HTTP, other than localhost, has no service workers: there the app works offline until reloaded.
+    if ('serviceWorker' in navigator && !__DEV__) {
+      await saveLoadedFiles();
+      await navigator.serviceWorker.register('/offline-worker.js');
+    }
+  } catch {
+    // Tried again with the next copies.
+    started = false;
+  }
+}
