@@ -3,6 +3,8 @@ import { apiUser } from '@/tests/support/api-user';
 import { everyRow } from '@/tests/support/every-call';
 import { newPhone, startTestServer } from '@/tests/support/server';
 import { createLog } from '../log';
+import { countRequest, REQUEST_RATE } from './request-rate';
+import { authenticate } from './sign-ins';
 
 const DAY_MS = 86_400_000;
 const logged = [];
@@ -25,7 +27,11 @@ afterEach(() => vi.useRealTimers());
 
 const wait = (milliseconds) => vi.setSystemTime(Date.now() + milliseconds);
 async function post(path, body, { to = server, ...headers } = {}) {
-  const response = await fetch(to.url + path, { method: 'POST', headers: { 'content-type': 'application/json', ...headers }, body: JSON.stringify(body) });
+  const response = await fetch(to.url + path, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
   return { status: response.status, body: await response.json() };
 }
 const request = (number = phone, options = {}) => post('/auth/sms/request', { phone: number }, options);
@@ -66,18 +72,26 @@ test('a number gets one code per 30 s and five an hour, across servers', async (
 });
 
 test('an address gets 100 codes an hour, and a proxy header counts only when trusted', async () => {
-  const from = (address, to, serial) => request(`+552198${String(serial).padStart(7, '0')}`, { to, 'x-forwarded-for': address });
-  const flood = await statuses(Array.from({ length: 102 }, (_, serial) => from(`192.0.2.${serial}`, direct, serial)));
+  const from = (address, to, serial) =>
+    request(`+552198${String(serial).padStart(7, '0')}`, { to, 'x-forwarded-for': address });
+  const flood = await statuses(
+    Array.from({ length: 102 }, (_, serial) => from(`192.0.2.${serial}`, direct, serial)),
+  );
   expect(flood.filter((status) => status === 200)).toHaveLength(100);
   expect((await from('192.0.2.1', server, 500)).status).toBe(200);
 });
 
 test('a landline is asked for a mobile number', async () => {
-  expect(await request('(11) 3456-7890')).toMatchObject({ status: 400, body: { message: expect.stringContaining('celular') } });
+  expect(await request('(11) 3456-7890')).toMatchObject({
+    status: 400,
+    body: { message: expect.stringContaining('celular') },
+  });
 });
 
 test('a gateway that is down is reported, costs no allowance, and logs no code or number', async () => {
-  vi.spyOn(server.runtime.sms, 'send').mockImplementationOnce(({ to, text }) => Promise.reject(new Error(`${to} ${text}`)));
+  vi.spyOn(server.runtime.sms, 'send').mockImplementationOnce(({ to, text }) =>
+    Promise.reject(new Error(`${to} ${text}`)),
+  );
   expect(await request()).toMatchObject({ status: 503, body: { reason: 'smsFailed' } });
   expect(JSON.parse(logged.at(-1)).err.message).not.toMatch(/\d{6}/);
   expect((await request()).status).toBe(200);
@@ -87,11 +101,24 @@ test('a sign-in lasts 180 days from its last use, and ends at sign-out', async (
   await request();
   const user = apiUser(server.url, (await verify(lastCode())).body);
   const me = async (who = user) => (await who.http('GET', '/trpc/account.me')).status;
-  for (const [days, status] of [[179, 200], [179, 200], [181, 401]]) {
+  for (const [days, status] of [
+    [179, 200],
+    [179, 200],
+    [181, 401],
+  ]) {
     wait(days * DAY_MS);
     expect(await me()).toBe(status);
   }
   const other = await server.signIn();
   await other.http('POST', '/auth/sign-out', {});
   expect(await me(other)).toBe(401);
+});
+
+test('a sign-in past its request rate gets 429 for a few seconds', async () => {
+  const user = await server.signIn();
+  const { tokenHash } = await authenticate(server.runtime, `Bearer ${user.token}`);
+  await Promise.allSettled(Array.from({ length: REQUEST_RATE.points }, () => countRequest(tokenHash)));
+  expect((await user.http('GET', '/trpc/account.me')).status).toBe(429);
+  wait(REQUEST_RATE.duration * 1_000 + 1);
+  expect((await user.http('GET', '/trpc/account.me')).status).toBe(200);
 });

@@ -6,6 +6,7 @@ import { claimPhone } from '../clients/linking';
 import { signedOut } from '../errors';
 import { announceChange } from '../messages/announce';
 import type { Caller, Runtime } from '../runtime';
+import { countRequest } from './request-rate';
 
 export const SIGN_IN_LIFETIME_MS = 180 * 86_400_000;
 // Recording every use would turn each read into a write.
@@ -35,6 +36,7 @@ export async function authenticate(runtime: Runtime, authorization: string | und
   const { db } = runtime.store;
   const now = runtime.clock();
   const tokenHash = hashOf(verified.payload.jti);
+  await countRequest(tokenHash);
   const [signIn] = await db
     .select({ user: users, lastUsedAt: signIns.lastUsedAt })
     .from(signIns)

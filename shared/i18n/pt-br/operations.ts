@@ -4,6 +4,7 @@ export const operations = {
   noBusiness: 'Cadastre seu negócio para continuar.',
   unexpected: 'Algo deu errado no servidor. Tente de novo em instantes.',
   badRequest: 'O servidor não entendeu este pedido. Atualize o app e tente de novo.',
+  tooManyRequests: 'Muitos pedidos em pouco tempo. Espere alguns segundos e tente de novo.',
   badCursor: 'Esta página da lista não existe mais. Recarregue a lista.',
   commandReused: 'Este pedido repete o identificador de outro. Tente de novo.',
   tooLarge: 'Este pedido é grande demais. Divida-o em partes menores.',
