@@ -1,4 +1,4 @@
-import { keepPreviousData, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { api, trpc, type RouterOutputs } from '@/lib/api';
 import { shareFile } from '@/lib/device/share-file';
 import { flushChargeDecisions } from '@/lib/outbox/flush';
@@ -14,7 +14,7 @@ export function useDebtors() {
 }
 
 export function useTwelveMonths(lastMonth: Month) {
-  return trpc.charges.history.useQuery({ month: lastMonth }, { placeholderData: keepPreviousData });
+  return trpc.charges.history.useQuery({ month: lastMonth });
 }
 
 export function useSetupProgress() {

@@ -4,10 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { FilterPills } from '@/components/ui/filter-pills';
 import { IconButton } from '@/components/ui/icon-button';
-import { Notice } from '@/components/ui/notice';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
-import { router } from '@/lib/navigation';
 import type { MonthSummary } from '@/lib/outbox/month-overlay';
 import { FILTER_STATUSES, type ChargeFilter } from '@shared/domain/charge-list';
 
@@ -60,14 +58,6 @@ export function ListControls({ counts, view, onChange }: ListControlsProps): Rea
           count: counts[value],
         }))}
       />
-      {filter === 'owed' && counts.owed > 0 && (
-        <Notice
-          className="my-1"
-          icon="chatbubble-ellipses-outline"
-          title={t('billing.list.followUp')}
-          onPress={() => router.push('/follow-up')}
-        />
-      )}
       {search === null && (
         <View className="-my-1 flex-row items-center gap-2">
           <Text variant="meta" className="flex-1">

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showActionMenu } from '@/components/ui/action-menu';
+import { attempt } from '@/components/ui/attempt';
 import { IconButton } from '@/components/ui/icon-button';
 import { useChargesExport } from '@/hooks/use-billing-overviews';
 import { router } from '@/lib/navigation';
-import { toast } from '@/lib/toast';
 import type { Month } from '@shared/domain/calendar';
 import { monthName } from '@shared/domain/date-format';
 
@@ -12,8 +12,7 @@ export function MonthMenu({ month }: { month: Month }): ReactElement {
   const { t } = useTranslation();
   const csv = useChargesExport();
   const year = month.slice(0, 4);
-  const share = (period: string) => (): void =>
-    csv.mutate(period, { onError: ({ message }) => toast.error(message) });
+  const share = (period: string) => (): void => void attempt(() => csv.mutateAsync(period));
 
   const open = (): void =>
     showActionMenu({

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { attempt } from '@/components/ui/attempt';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -12,8 +13,6 @@ import { sumCents } from '@shared/domain/money';
 import { shownName } from '../charge-text';
 import { CountAndTotal } from '../count-and-total';
 import type { Selection } from './use-selection';
-
-const showFailure = ({ message }: Error): void => toast.error(message);
 
 export function SelectionBar({ selection: { charges, clear } }: { selection: Selection }): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +31,7 @@ export function SelectionBar({ selection: { charges, clear } }: { selection: Sel
       single
         ? t('billing.selection.paidOne', { name: shownName(single.client.name) })
         : t('billing.selection.paidMany', { count }),
-      () => void undo().catch(showFailure),
+      () => void attempt(undo),
     );
   }
 
@@ -50,7 +49,7 @@ export function SelectionBar({ selection: { charges, clear } }: { selection: Sel
           className="flex-1"
           icon="checkmark"
           label={t('billing.selection.markPaid', { count })}
-          onPress={() => void pay().catch(showFailure)}
+          onPress={() => attempt(pay)}
         />
       </View>
     </>

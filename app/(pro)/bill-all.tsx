@@ -1,0 +1,1 @@
+export { PreviewScreen as default } from '@/components/billing/preview/preview-screen';

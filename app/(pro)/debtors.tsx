@@ -1,0 +1,1 @@
+export { DebtorsScreen as default } from '@/components/billing/debtors-screen';

@@ -1,0 +1,1 @@
+export { NewChargeScreen as default } from '@/components/billing/new-charge-screen';

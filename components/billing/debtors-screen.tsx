@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '@/components/shell/stack-screen';
+import { Avatar } from '@/components/ui/avatar';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { PagedList } from '@/components/ui/paged-list';
+import { StatusChip } from '@/components/ui/status-chip';
+import { Text } from '@/components/ui/text';
+import { useDebtors, type Debtor } from '@/hooks/use-billing-overviews';
+import { useToday } from '@/hooks/use-today';
+import { router } from '@/lib/navigation';
+import { daysBetween } from '@shared/domain/calendar';
+import { formatDayRelative, formatMonthNear } from '@shared/domain/date-format';
+import { formatMoney, formatMoneyShort } from '@shared/domain/money';
+import { factLine, shownName } from './charge-text';
+import { TotalTile } from './total-tile';
+
+function DebtorRow({ debtor }: { debtor: Debtor }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { balanceCents, underReviewCents, chargeCount, oldestDueDate } = debtor;
+  const allUnderReview = underReviewCents === balanceCents;
+  const late = daysBetween(oldestDueDate, today);
+  return (
+    <ListRow
+      leading={<Avatar name={debtor.clientName} />}
+      title={shownName(debtor.clientName)}
+      subtitle={factLine(
+        t('billing.debtors.since', { count: chargeCount, month: formatMonthNear(debtor.oldestMonth, today) }),
+        underReviewCents > 0 &&
+          !allUnderReview &&
+          t('billing.debtors.underReview', { amount: formatMoneyShort(underReviewCents) }),
+        !debtor.hasApp && t('billing.row.noApp'),
+      )}
+      onPress={() => router.push(`/statement/${debtor.clientId}`)}
+      trailing={
+        <>
+          <Text variant="row" tabular>
+            {formatMoney(balanceCents)}
+          </Text>
+          {allUnderReview ? (
+            <StatusChip icon="hourglass-outline" tone="warning" label={t('billing.totals.underReview')} />
+          ) : late > 0 ? (
+            <StatusChip icon="alert-circle" tone="error" label={t('billing.debtors.late', { count: late })} />
+          ) : (
+            <StatusChip
+              icon="time-outline"
+              tone="primary"
+              label={t('billing.row.due', { day: formatDayRelative(oldestDueDate, today) })}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+/** "Quem deve": one row a client across all months, oldest debt first. */
+export function DebtorsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useDebtors();
+  const pages = query.data?.pages ?? [];
+  const [summary] = pages;
+  return (
+    <StackScreen title={t('billing.debtors.title')} backTo="/billing" scroll={false}>
+      <PagedList
+        query={query}
+        items={pages.flatMap((page) => page.items)}
+        keyOf={(debtor) => debtor.clientId}
+        renderItem={(debtor) => <DebtorRow debtor={debtor} />}
+        empty={
+          <EmptyState
+            icon="checkmark-done-circle-outline"
+            title={t('billing.debtors.none')}
+            detail={t('billing.debtors.noneHint')}
+          />
+        }
+        header={
+          summary &&
+          summary.clientCount > 0 && (
+            <>
+              <TotalTile
+                tone="error"
+                label={t('billing.debtors.total')}
+                cents={summary.balanceCents}
+                detail={t('billing.debtors.order', { count: summary.clientCount })}
+              />
+              <Notice
+                icon="chatbubble-ellipses-outline"
+                title={t('billing.list.followUp')}
+                onPress={() => router.push('/follow-up')}
+              />
+            </>
+          )
+        }
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { cx } from '@/components/ui/cx';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { MonthFigures } from '@/hooks/use-billing-overviews';
+import { formatMonth, monthName } from '@shared/domain/date-format';
+import { formatMoney, formatMoneyShort } from '@shared/domain/money';
+import { showMonth } from './show-month';
+
+const HEIGHT = 160;
+// An outline against a fill, so that the two differ by more than colour.
+const BILLED = 'border border-primary bg-primary-tint';
+const RECEIVED = 'bg-primary';
+
+function Key({ label, look }: { label: string; look: string }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View className={cx('h-3 w-3 rounded-sm', look)} />
+      <Text variant="meta">{label}</Text>
+    </View>
+  );
+}
+
+/** A bar for what each month billed, filled as far as it was received. */
+export function HistoryChart({ months }: { months: MonthFigures[] }): ReactElement {
+  const { t } = useTranslation();
+  const highest = Math.max(...months.map((figures) => figures.billedCents));
+  const heightOf = (cents: number): number => (cents > 0 ? Math.max(3, (HEIGHT * cents) / highest) : 0);
+  return (
+    <Card className="gap-1">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <Text variant="meta" tabular className="grow">
+          {formatMoneyShort(highest)}
+        </Text>
+        <Key label={t('billing.history.billed')} look={BILLED} />
+        <Key label={t('billing.history.received')} look={RECEIVED} />
+      </View>
+      <View className="flex-row border-t border-border">
+        {months.map(({ month, billedCents, paidCents }) => (
+          <Touchable
+            key={month}
+            aria-label={t('billing.history.bar', {
+              month: formatMonth(month),
+              billed: formatMoney(billedCents),
+              received: formatMoney(paidCents),
+            })}
+            onPress={() => showMonth(month)}
+            className="flex-1 gap-1"
+          >
+            <View className="items-center justify-end border-b border-field" style={{ height: HEIGHT + 1 }}>
+              {billedCents > 0 && (
+                <View
+                  className={cx('w-[68%] max-w-10 justify-end overflow-hidden rounded-t', BILLED)}
+                  style={{ height: heightOf(billedCents) }}
+                >
+                  <View className={RECEIVED} style={{ height: `${(100 * paidCents) / billedCents}%` }} />
+                </View>
+              )}
+            </View>
+            {/* Twelve labels share the width. The list under the chart has the same facts in text that scales. */}
+            <Text variant="meta" allowFontScaling={false} className="text-center" style={{ fontSize: 10 }}>
+              {monthName(month).slice(0, 3)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}

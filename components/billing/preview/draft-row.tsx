@@ -1,0 +1,170 @@
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Card } from '@/components/ui/card';
+import { Checkbox } from '@/components/ui/checkbox';
+import { FieldError } from '@/components/ui/field-frame';
+import { Icon } from '@/components/ui/icon';
+import { StatusChip } from '@/components/ui/status-chip';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { MoneyInput } from '@/components/ui/typed-inputs';
+import type { Day, Month } from '@shared/domain/calendar';
+import { formatDayNear } from '@shared/domain/date-format';
+import type { Draft } from '@shared/domain/draft';
+import { applyEdit, type DraftEdit } from '@shared/domain/draft-edit';
+import type { DraftLine } from '@shared/domain/draft-lines';
+import { factLine } from '../charge-text';
+import { DraftDetails } from './draft-details';
+import { changedChip, describeDraft, reasonChips } from './draft-text';
+import type { EditsStore } from './edits-store';
+
+/** In points. The field grows with its text, so that no digit of an amount is ever hidden. */
+const FIELD = { minCharacters: 9, maxCharacters: 15, perCharacter: 9.4, padding: 30 };
+
+interface DraftRowProps {
+  draft: Draft;
+  month: Month;
+  store: EditsStore;
+  /** The date shown above the list. A draft names its own only when it differs. */
+  usualDueDate: Day;
+  /** Set when the draft changed while the preview was open. */
+  wasCents: number | null | undefined;
+  onWaive: (draft: Draft, line: DraftLine) => void;
+}
+
+export const DraftRow = memo(function DraftRow({
+  draft,
+  month,
+  store,
+  usualDueDate,
+  wasCents,
+  onWaive,
+}: DraftRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { clientId, clientName: name, proRataCents } = draft;
+  const edit = useStore(store, ({ byClient }) => byClient[clientId]);
+  const opened = useStore(store, (state) => state.opened[clientId] ?? false);
+  const edited = applyEdit(
+    draft,
+    edit,
+    useStore(store, (state) => state.dueDateForAll),
+  );
+  const [typing, setTyping] = useState(false);
+
+  const onEdit = (change: (edit: DraftEdit) => DraftEdit): void => store.getState().edit(clientId, change);
+  const toggleOpen = (): void => store.getState().open(clientId, !opened);
+  const amountError = typing ? undefined : edited.amountError;
+  const error = amountError ?? (opened ? undefined : edited.dueDateError);
+  const chips = [
+    ...(wasCents === undefined ? [] : [changedChip(wasCents)]),
+    ...reasonChips(draft, month, edited.included.length),
+  ];
+  const characters = Math.min(Math.max(edited.amountText.length, FIELD.minCharacters), FIELD.maxCharacters);
+  const ownDueDate = edited.dueDate !== usualDueDate && edited.dueDate;
+  const hasOwnFee = draft.lines.some((line) => line.kind === 'fee' && line.month === month);
+  const leftOut = !edited.ticked && draft.amountCents > 0;
+  const prorated = edit?.proRata && edit.amount === undefined;
+
+  return (
+    <Card flush>
+      <View className="flex-row items-center py-2.5 pr-3">
+        <Checkbox
+          hideLabel
+          label={t('billing.draft.tick', { name })}
+          checked={edited.ticked}
+          disabled={edited.amountCents === 0}
+          onChange={(ticked) => onEdit((before) => ({ ...before, unticked: !ticked }))}
+        />
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Touchable
+            aria-expanded={opened}
+            onPress={toggleOpen}
+            className="min-h-11 shrink grow basis-[6rem] justify-center gap-0.5"
+          >
+            <View className="flex-row items-center gap-1">
+              <Text
+                variant="row"
+                tone={edited.ticked ? 'default' : 'muted'}
+                numberOfLines={2}
+                className="shrink"
+              >
+                {name}
+              </Text>
+              <Icon name={opened ? 'chevron-up' : 'chevron-down'} size={14} tone="muted" />
+            </View>
+            <Text variant="meta">
+              {factLine(
+                describeDraft(draft, month),
+                ownDueDate && t('billing.draft.due', { day: formatDayNear(ownDueDate, month) }),
+              )}
+            </Text>
+          </Touchable>
+          <View
+            className="max-w-full"
+            style={{ width: characters * FIELD.perCharacter * Math.min(fontScale, 2) + FIELD.padding }}
+          >
+            <MoneyInput
+              hideLabel
+              label={t('billing.draft.amount', { name })}
+              inputClassName="text-right"
+              aria-invalid={Boolean(amountError)}
+              value={edited.amountText}
+              onChangeText={(amount) => onEdit((before) => ({ ...before, amount }))}
+              onFocus={() => setTyping(true)}
+              onBlur={() => setTyping(false)}
+            />
+          </View>
+        </View>
+      </View>
+      {(error || leftOut || chips.length > 0 || proRataCents !== null) && (
+        <View className="-mt-1 gap-1.5 pb-3 pl-11 pr-3">
+          <FieldError error={error} />
+          {leftOut && (
+            <Text variant="meta">
+              {t(hasOwnFee ? 'billing.draft.unticked' : 'billing.draft.untickedCarries')}
+            </Text>
+          )}
+          {chips.length > 0 && (
+            <Touchable
+              accessible={false}
+              role="none"
+              tabIndex={-1}
+              onPress={toggleOpen}
+              className="flex-row flex-wrap gap-1.5"
+            >
+              {chips.map((chip) => (
+                <StatusChip key={chip.label} {...chip} />
+              ))}
+            </Touchable>
+          )}
+          {proRataCents !== null && (
+            <Touchable
+              onPress={() => onEdit((before) => ({ ...before, amount: undefined, proRata: !prorated }))}
+              className="-mb-1.5 min-h-11 max-w-full justify-center self-start"
+            >
+              <StatusChip
+                icon="calculator-outline"
+                tone="primary"
+                className="border border-primary"
+                label={t(prorated ? 'billing.draft.useWhole' : 'billing.draft.useProRata', {
+                  amount: applyEdit(draft, { include: edit?.include, proRata: !prorated }).amountText,
+                })}
+              />
+            </Touchable>
+          )}
+        </View>
+      )}
+      {opened && (
+        <DraftDetails
+          draft={draft}
+          edited={edited}
+          onEdit={onEdit}
+          onWaive={(line) => onWaive(draft, line)}
+        />
+      )}
+    </Card>
+  );
+});

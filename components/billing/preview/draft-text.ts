@@ -1,0 +1,103 @@
+import type { StatusChipProps } from '@/components/ui/status-chip';
+import { firstDayOf, lastDayOf, type Month } from '@shared/domain/calendar';
+import { formatDayShort, formatMonthNear } from '@shared/domain/date-format';
+import type { Draft } from '@shared/domain/draft';
+import type { DraftLine } from '@shared/domain/draft-lines';
+import { formatMoney, sumCents } from '@shared/domain/money';
+import { t } from '@shared/i18n';
+import { factLine } from '../charge-text';
+
+const distinct = <Value>(values: Value[]): Value[] => [...new Set(values)];
+
+function describeFees(fees: DraftLine[], month: Month): string {
+  const part = fees.find((fee) => fee.partMonth)?.partMonth;
+  return factLine(
+    t('billing.draft.monthly'),
+    !part && distinct(fees.map((fee) => fee.serviceName)).join(', '),
+    part && part.from > firstDayOf(month) && t('billing.draft.starts', { day: formatDayShort(part.from) }),
+    part && part.to < lastDayOf(month) && t('billing.draft.ends', { day: formatDayShort(part.to) }),
+  );
+}
+
+function describeSessions(lines: DraftLine[]): string {
+  const sessions = t('billing.draft.sessions', { count: lines.length });
+  const [price = 0, ...otherPrices] = distinct(lines.map((line) => line.amountCents));
+  return otherPrices.length > 0 ? sessions : t('billing.draft.each', { sessions, price: formatMoney(price) });
+}
+
+/** What the month itself brings, or why it brings nothing: "Mensal · Inglês", "4 aulas × R$ 90,00". */
+export function describeDraft(draft: Draft, month: Month): string {
+  if (draft.amountCents <= 0 && draft.reasons.includes('credit')) return t('billing.draft.creditWaits');
+  const own = draft.lines.filter((line) => line.month === month && line.amountCents > 0);
+  const fees = own.filter((line) => line.kind === 'fee');
+  const sessions = own.filter((line) => line.kind === 'session');
+  if (own.length > 0)
+    return factLine(
+      fees.length > 0 && describeFees(fees, month),
+      sessions.length > 0 && describeSessions(sessions),
+    );
+  if (draft.lines.length > 0) return t('billing.draft.onlyEarlier');
+  if (draft.perSession) return t('billing.draft.noSessions');
+  return t(draft.enrolled ? 'billing.draft.nothing' : 'billing.draft.notEnrolled');
+}
+
+function carriedLabels(draft: Draft, month: Month): string[] {
+  const carried = draft.lines.filter((line) => line.month < month && line.amountCents > 0);
+  return distinct(carried.map((line) => line.month).sort()).flatMap((earlier) => {
+    const lines = carried.filter((line) => line.month === earlier);
+    const count = lines.filter((line) => line.kind === 'session').length;
+    const from = formatMonthNear(earlier, month);
+    return [
+      ...(count < lines.length ? [t('billing.draft.carriedFee', { month: from })] : []),
+      ...(count > 0 ? [t('billing.draft.carriedSessions', { count, month: from })] : []),
+    ];
+  });
+}
+
+/** Why a draft needs a look. Zero and a part month are told by its description and its pro-rata offer. */
+export function reasonChips(draft: Draft, month: Month, includedCount: number): StatusChipProps[] {
+  const chip = (label: string, icon: StatusChipProps['icon']): StatusChipProps => ({
+    label,
+    icon,
+    tone: 'primary',
+  });
+  return draft.reasons.flatMap((reason): StatusChipProps[] => {
+    switch (reason) {
+      case 'newClient':
+        return draft.amountCents > 0 ? [chip(t('billing.draft.newClient'), 'person-add-outline')] : [];
+      case 'amountChanged': {
+        const previous = draft.previousCents ?? 0;
+        const label = t('billing.draft.amountChanged', { amount: formatMoney(previous) });
+        return [chip(label, draft.amountCents > previous ? 'trending-up' : 'trending-down')];
+      }
+      case 'carried':
+        return carriedLabels(draft, month).map((label) => chip(label, 'return-down-forward'));
+      case 'credit': {
+        const amount = formatMoney(sumCents(draft.lines, (line) => Math.max(0, -line.amountCents)));
+        return [chip(t('billing.draft.credit', { amount }), 'return-down-back')];
+      }
+      case 'offers':
+        return includedCount > 0
+          ? [chip(t('billing.draft.offersIncluded', { count: includedCount }), 'add-circle-outline')]
+          : [
+              {
+                label: t('billing.draft.offers', { count: draft.offers.length }),
+                icon: 'help-circle-outline',
+                tone: 'warning',
+              },
+            ];
+      case 'partMonth':
+      case 'zero':
+        return [];
+    }
+  });
+}
+
+/** For a draft that changed while the preview was open. `wasCents` is null if it was not there. */
+export function changedChip(wasCents: number | null): StatusChipProps {
+  const label =
+    wasCents === null
+      ? t('billing.draft.added')
+      : t('billing.draft.changed', { amount: formatMoney(wasCents) });
+  return { label, icon: 'refresh', tone: 'warning' };
+}

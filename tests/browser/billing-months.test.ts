@@ -1,0 +1,126 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { billMonth, changeSessions, enroll, enrollPerSession, issueCharge } from '../support/billing';
+import { accessibilityFindings, describeInBrowser, press, see } from '../support/browser';
+import { amountField, chargesIn, issueAndSee, money, openPreview } from '../support/browser-billing';
+
+describeInBrowser('Cobranças', (world) => {
+  const tile = (page, name) => page.getByRole('button', { name }).waitFor();
+
+  test('three months of one business lose no session and bill nothing twice', async () => {
+    const pro = await world.professional();
+    await enroll(pro, { name: 'Ana Lima', slots: [{ weekday: 1, time: '09:00' }] });
+    const { sessions } = await enrollPerSession(pro, {
+      name: 'Davi Melo',
+      slots: [{ weekday: 4, time: '10:00' }],
+    });
+    await changeSessions(pro, sessions.slice(0, 1), 'confirm');
+
+    // January is billed with one of Davi's four sessions confirmed.
+    let page = await world.open('/billing', { as: pro });
+    await openPreview(page);
+    await see(page, 'Janeiro ainda não terminou');
+    await see(page, '1 aula × R$ 180,00');
+    await issueAndSee(page, '2 cobranças emitidas: R$ 480,00');
+    await press(page, 'Selecionar Ana Lima', 'checkbox');
+    await press(page, 'Marcar como paga');
+    await tile(page, /^Pago R\$\s300 1 cliente/i);
+    await see(page, '62% recebido');
+    expect(await accessibilityFindings(page)).toEqual([]);
+    await page.context().close();
+
+    // February carries his other three, and Gabi joins in the middle of it.
+    await world.setTime('2027-02-01T12:00:00Z');
+    await enroll(pro, { name: 'Gabi Torres', amountCents: 40_000, startDate: '2027-02-15' });
+    page = await world.open('/billing', { as: pro });
+    await see(page, 'Mais R$ 180,00 de meses anteriores');
+    await openPreview(page);
+    await see(page, 'Nenhuma aula confirmada');
+    await press(page, /Usar proporcional: R\$\s200,00/);
+    await press(page, /3 aulas passadas sem confirmação/);
+    await press(page, 'Marcar todas', 'checkbox');
+    await press(page, 'Marcar 3 como realizadas');
+    await see(page, '+ 3 aulas de janeiro');
+    expect(await amountField(page, 'Davi Melo').inputValue()).toBe(money('R$ 540,00'));
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    expect(await accessibilityFindings(page)).toEqual([]);
+    await issueAndSee(page, '3 cobranças emitidas: R$ 1.040,00');
+    await press(page, 'Selecionar Ana Lima', 'checkbox');
+    await press(page, 'Selecionar Gabi Torres', 'checkbox');
+    await press(page, 'Marcar 2 como pagas');
+    await see(page, '2 pagamentos registrados');
+    await tile(page, /^A receber R\$\s540 1 cliente/i);
+    await page.context().close();
+
+    // In March one of Davi's two February sessions is waived, and Ana takes the month off.
+    await world.setTime('2027-03-01T12:00:00Z');
+    await changeSessions(pro, sessions.slice(4, 6), 'confirm');
+    page = await world.open('/billing', { as: pro });
+    await openPreview(page);
+    await see(page, 'A anterior foi de R$ 200,00');
+    await press(page, /^Davi Melo/);
+    await press(page, 'Dispensar Inglês · 04/02');
+    await page.getByRole('button', { name: 'Dispensar', exact: true }).click();
+    await see(page, '+ 1 aula de fevereiro');
+    await press(page, 'Cobrar Ana Lima', 'checkbox');
+    await issueAndSee(page, '2 cobranças emitidas: R$ 580,00');
+    expect(await chargesIn(pro, '2027-03', 'dueDate')).toEqual([
+      ['Davi Melo', 18_000, '2027-03-10'],
+      ['Gabi Torres', 40_000, '2027-03-10'],
+    ]);
+
+    await press(page, /Mais R\$\s720,00 de meses anteriores/);
+    await tile(page, /Davi Melo 3 cobranças desde janeiro.*R\$\s900,00 Há 50 dias/);
+    await press(page, 'Voltar');
+    await press(page, /0% recebido/);
+    await press(page, /^fevereiro de 2027: cobrado R\$\s1\.040,00, recebido R\$\s500,00/);
+    await tile(page, /Davi Melo 19 dias de atraso · sem app R\$\s540,00 Atrasada/);
+  });
+
+  test('a month and a year are saved as CSV files that keep their encoding mark', async () => {
+    const pro = await world.professional();
+    await issueCharge(pro, { name: 'João Conceição', amountCents: 125_050 });
+    const page = await world.open('/billing', { as: pro });
+    for (const [action, fileName] of [
+      ['Exportar janeiro', 'cobrancas-2027-01.csv'],
+      ['Exportar o ano de 2027', 'cobrancas-2027.csv'],
+    ]) {
+      await press(page, 'Mais opções');
+      const [download] = await Promise.all([page.waitForEvent('download'), press(page, action)]);
+      expect(download.suggestedFilename()).toBe(fileName);
+      expect(readFileSync(await download.path(), 'utf8')).toMatch(/^\ufeff[^]*João Conceição.*1250,50/);
+    }
+  });
+
+  test('a charge made by hand starts from the draft, and says when the month is taken', async () => {
+    const pro = await world.professional();
+    const { client } = await enroll(pro);
+    await billMonth(pro, '2027-01');
+    const page = await world.open(`/new-charge?clientId=${client.id}`, { as: pro });
+    await see(page, 'Este cliente já tem uma cobrança em janeiro');
+    await press(page, 'Próximo mês');
+    const amount = page.getByRole('textbox', { name: 'Valor' });
+    await expect.poll(() => amount.inputValue()).toBe(money('R$ 300,00'));
+    await amount.fill('0');
+    await page.getByRole('textbox', { name: /Descrição/ }).fill('Livro');
+    await press(page, 'Emitir cobrança');
+    await see(page, 'O valor precisa ser maior que zero.');
+    await amount.fill('345,5');
+    await press(page, 'Emitir cobrança');
+    await page.waitForURL(/\/charge\//);
+    const charge = await pro.api.charges.get.query({ id: page.url().split('/').at(-1) });
+    expect(charge).toMatchObject({
+      month: '2027-02',
+      dueDate: '2027-02-10',
+      lines: [{ amountCents: 30_000 }, { description: 'Livro', amountCents: 4_550 }],
+    });
+  });
+
+  test('a new professional is led to the first step that is missing', async () => {
+    const page = await world.open('/billing', { as: await world.professional() });
+    await tile(page, /Cadastre um serviço Feito/);
+    expect(await page.getByRole('button', { name: /Faça a matrícula/ }).count()).toBe(0);
+    await press(page, /Adicione um cliente/);
+    await page.waitForURL(/client-form/);
+  });
+});
