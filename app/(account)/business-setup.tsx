@@ -1,27 +1,20 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BUSINESS_PARSERS, BusinessFields } from '@/components/business/business-fields';
+import { deviceTimeZone } from '@/components/business/time-zones';
 import { FormScreen } from '@/components/shell/form-screen';
-import { SelectField, TextField, WholeNumberField } from '@/components/ui/form/fields';
 import { useParsedForm } from '@/components/ui/form/use-parsed-form';
 import { Text } from '@/components/ui/text';
 import { useCreateBusiness } from '@/hooks/use-onboarding';
 import { useSession } from '@/hooks/use-session';
 import { router } from '@/lib/navigation';
-import { RANGES } from '@shared/domain/business';
-import { LIMITS } from '@shared/domain/limits';
-import { parseLine, parseText, parseWholeNumber } from '@shared/domain/text';
-import { deviceTimeZone, timeZoneOptions } from '@/components/business/time-zones';
 
 export default function BusinessSetup(): ReactElement {
   const { t } = useTranslation();
   const { hasBusiness } = useSession();
   const form = useParsedForm(
     { name: '', defaultDurationMin: '60', paymentInstructions: '', timeZone: deviceTimeZone() },
-    {
-      name: parseLine,
-      defaultDurationMin: (typed: string) => parseWholeNumber(typed, ...RANGES.durationMin),
-      paymentInstructions: (typed: string) => parseText(typed, LIMITS.instructionsLength),
-    },
+    BUSINESS_PARSERS,
   );
   const { isDirty } = form.formState;
   useEffect(() => {
@@ -38,23 +31,7 @@ export default function BusinessSetup(): ReactElement {
       onSubmit={form.submit(useCreateBusiness().mutateAsync)}
     >
       <Text tone="muted">{t('auth.setup.intro')}</Text>
-      <TextField
-        form={form}
-        name="name"
-        label={t('auth.setup.name')}
-        hint={t('auth.setup.nameHint')}
-        autoCapitalize="words"
-      />
-      <WholeNumberField form={form} name="defaultDurationMin" label={t('auth.setup.duration')} />
-      <TextField
-        form={form}
-        name="paymentInstructions"
-        label={t('auth.setup.instructions')}
-        placeholder={t('auth.setup.instructionsExample')}
-        hint={t('auth.setup.instructionsHint')}
-        multiline
-      />
-      <SelectField form={form} name="timeZone" label={t('auth.setup.timeZone')} options={timeZoneOptions()} />
+      <BusinessFields form={form} />
     </FormScreen>
   );
 }

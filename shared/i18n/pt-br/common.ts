@@ -25,7 +25,7 @@ export const common = {
   pickDay: 'Abrir calendário',
   pickTime: 'Abrir relógio',
   dayExample: 'dd/mm/aaaa',
-  timeExample: '14:30',
+  timeExample: 'hh:mm',
   phoneExample: '(11) 98765-4321',
   amountExample: 'R$ 0,00',
   withCount: '{{label}}, {{count}}',
