@@ -44,10 +44,7 @@ function TabBar({ tabs, state, navigation }: TabBarProps & { tabs: Tab[] }): Rea
                 navigation.navigate(route);
               }}
             >
-              <View className="px-2">
-                <Icon name={chosen ? chosenIcon : icon} size={22} tone={tone} />
-                <CountBadge count={count} />
-              </View>
+              <Icon name={chosen ? chosenIcon : icon} size={22} tone={tone} />
               {/* Five labels share the width, so they keep their size, as the systems' own tab bars do. */}
               <Text
                 variant="meta"
@@ -59,6 +56,9 @@ function TabBar({ tabs, state, navigation }: TabBarProps & { tabs: Tab[] }): Rea
               >
                 {label}
               </Text>
+              <View className="absolute top-2 w-9">
+                <CountBadge count={count} />
+              </View>
             </Touchable>
           );
         })}

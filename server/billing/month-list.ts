@@ -1,7 +1,7 @@
-import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { charges, clients, isUnpaid } from '@/drizzle/schema';
-import type { ChargeStatus } from '@shared/domain/charge-state';
+import { FILTER_STATUSES, STATUS_RANKS } from '@shared/domain/charge-list';
 import { fold } from '@shared/domain/text';
 import type { monthList } from '@shared/schemas/charges';
 import type { Owner } from '../accounts/ownership';
@@ -10,12 +10,8 @@ import { only } from '../db/rows';
 import { chargeView, isLive, selectCharges } from './charge-view';
 import { balanceCents, billedCents, countOf, isOwed, isPaid, isUnderReview, totalsColumns } from './totals';
 
-const FILTERS = { all: undefined, owed: isOwed, underReview: isUnderReview, paid: isPaid };
-
-/** What needs the professional comes first. */
-const RANKS: Record<ChargeStatus, number> = { underReview: 0, rejected: 1, open: 1, paid: 2 };
 const rank: SQL = sql`(case ${charges.status} ${sql.raw(
-  Object.entries(RANKS)
+  Object.entries(STATUS_RANKS)
     .map(([status, value]) => `when '${status}' then ${value}`)
     .join(' '),
 )} end)`;
@@ -35,7 +31,7 @@ export async function listMonth({ db, business }: Owner, input: z.output<typeof 
     .where(
       and(
         inMonth,
-        FILTERS[input.filter ?? 'all'],
+        inArray(charges.status, [...FILTER_STATUSES[input.filter ?? 'all']]),
         name ? sql`strpos(${clients.foldedName}, ${name}) > 0` : undefined,
         paging.after,
       ),
@@ -62,7 +58,7 @@ export async function listMonth({ db, business }: Owner, input: z.output<typeof 
     .where(inMonth);
 
   const { items, nextCursor } = paging.page(rows, (row) => [
-    RANKS[row.status],
+    STATUS_RANKS[row.status],
     row.client.foldedName,
     row.id,
   ]);
