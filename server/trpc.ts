@@ -32,7 +32,7 @@ const trpc = initTRPC.context<Context>().create({
   },
 });
 
-export const { router, mergeRouters, createCallerFactory } = trpc;
+export const { router, createCallerFactory } = trpc;
 
 /** For any signed-in user. The handler must check every id against `ctx.user`. */
 export const userProcedure = trpc.procedure.use(async ({ ctx, next }) => next({ ctx: await ctx.caller() }));

@@ -6,7 +6,7 @@ import { writeBusiness } from '../business-write';
 import type { Caller } from '../runtime';
 import { ownerProcedure, router, userProcedure } from '../trpc';
 import { getReceipt } from './coverage';
-import { countWaiting, reviewQueue } from './review-queue';
+import { reviewQueue } from './review-queue';
 import { withdrawReceipt } from './withdraw';
 
 /** A repeated withdrawal no longer finds its receipt, so the first one's record names the business. */
@@ -28,10 +28,6 @@ export const receiptsRouter = router({
   queue: ownerProcedure
     .input(z.object({ ...fields.paging, chargeId: fields.id.optional() }).default({}))
     .query(({ ctx, input }) => reviewQueue(ctx, input)),
-
-  waiting: ownerProcedure
-    .input(z.object({}).optional())
-    .query(async ({ ctx }) => ({ total: await countWaiting(ctx.db, ctx.business.id) })),
 
   withdraw: userProcedure
     .input(fields.byId.extend({ commandId: fields.commandId.optional() }))

@@ -41,7 +41,7 @@ test('the queue is oldest first across months, paged, and shows each receipt wit
   });
   await pro.api.charges.markPaid.mutate({ id: ana.id });
   expect((await queue()).items).toMatchObject([{ expectedCents: 30_000, charges: [{ id: bia.id }] }]);
-  expect(await pro.api.receipts.waiting.query()).toEqual({ total: 1 });
+  expect(await pro.api.charges.attention.query()).toMatchObject({ toReviewCount: 1 });
 
   const other = await server.professional();
   expect(await other.api.receipts.queue.query({})).toEqual({ items: [], nextCursor: null, total: 0 });

@@ -43,7 +43,7 @@ function waitingIds(db: Database, businessId: string, chargeId?: string) {
     );
 }
 
-export async function countWaiting(db: Database, businessId: string): Promise<number> {
+async function countWaiting(db: Database, businessId: string): Promise<number> {
   const waiting = waitingIds(db, businessId).as('waiting');
   return only(await db.select({ total: countDistinct(waiting.id) }).from(waiting)).total;
 }

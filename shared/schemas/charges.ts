@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isMonth } from '../domain/calendar';
+import { CHARGE_FILTERS } from '../domain/charge-list';
 import { LIMITS } from '../domain/limits';
 import { t } from '../i18n';
 import * as fields from './fields';
@@ -52,8 +53,6 @@ export const sessionsSettle = z.object({
   ...command,
   ids: distinctList(fields.id, LIMITS.batchSize, (id) => id),
 });
-
-export const CHARGE_FILTERS = ['all', 'owed', 'underReview', 'paid'] as const;
 
 export const monthList = byMonth.extend({
   ...fields.paging,

@@ -14,7 +14,8 @@ export async function furnishedBusiness(server) {
   const payer = await server.signIn();
   const { client, enrollment } = await enroll(pro, { phone: payer.user.phone });
   await pro.api.clients.update.mutate({ id: client.id, note: PRIVATE_NOTE });
-  const [appointment] = (await pro.api.appointments.list.query({ from: '2027-01-01', to: '2027-01-31' })).items;
+  const [appointment] = (await pro.api.appointments.list.query({ from: '2027-01-01', to: '2027-01-31' }))
+    .items;
   await pro.api.appointments.setNote.mutate({ id: appointment.id, note: PRIVATE_NOTE });
   const [charge] = await billMonth(pro, '2027-01');
   const paid = await issueCharge(pro, { clientId: client.id, month: '2026-12' });
@@ -38,8 +39,18 @@ const start = '2027-01-14T15:00:00Z';
 const reason = 'Motivo';
 const person = { name: 'Nome', phone: '(21) 98888-7777' };
 const service = { name: 'Piano', durationMin: 30, priceCents: 100 };
-const terms = { slots: [{ weekday: 1, time: '08:00' }], startDate: '2027-01-01', billingType: 'monthly', amountCents: 100 };
-const business = { name: 'Negócio', defaultDurationMin: 60, paymentInstructions: 'Pix', timeZone: 'America/Recife' };
+const terms = {
+  slots: [{ weekday: 1, time: '08:00' }],
+  startDate: '2027-01-01',
+  billingType: 'monthly',
+  amountCents: 100,
+};
+const business = {
+  name: 'Negócio',
+  defaultDurationMin: 60,
+  paymentInstructions: 'Pix',
+  timeZone: 'America/Recife',
+};
 const nothing = () => ({});
 
 /** A valid input for every call, with each of its id fields filled from `furnishedBusiness`'s ids. */
@@ -110,7 +121,6 @@ export const CALLS = {
   'messages.acknowledge': (ids) => ({ ids: [ids.message] }),
   'messages.read': (ids) => ({ ids: [ids.message] }),
   'receipts.queue': (ids) => ({ chargeId: ids.charge }),
-  'receipts.waiting': nothing,
   'receipts.withdraw': (ids) => ({ id: ids.receipt }),
   'reminders.ofCharge': (ids) => ({ chargeId: ids.charge }),
   'reminders.sendNow': (ids) => ({ chargeId: ids.charge }),
@@ -121,7 +131,10 @@ export const CALLS = {
   'services.create': () => service,
   'services.update': (ids) => ({ id: ids.service, ...service }),
   'services.delete': (ids) => ({ id: ids.service }),
-  'POST /charges/bulk': (ids) => ({ month, drafts: [{ clientId: ids.client, amountCents: 100, dueDate: '2027-02-10' }] }),
+  'POST /charges/bulk': (ids) => ({
+    month,
+    drafts: [{ clientId: ids.client, amountCents: 100, dueDate: '2027-02-10' }],
+  }),
   'GET /charges/export': () => ({ period: '2027' }),
   'POST /receipts': (ids) => ({ chargeId: ids.charge }),
   'GET /receipts/:id/file': (ids) => ({ id: ids.receipt }),
@@ -147,11 +160,19 @@ export async function makeCall(user, name, input) {
   const [method, route] = name.split(' ');
   let answer;
   if (name === 'POST /receipts') answer = await user.upload(asText(input.chargeId), await pngFile());
-  else if (method === 'GET') answer = await user.http(method, `${route.replace(':id', inUrl(input.id))}?period=${inUrl(input.period)}`);
+  else if (method === 'GET')
+    answer = await user.http(
+      method,
+      `${route.replace(':id', inUrl(input.id))}?period=${inUrl(input.period)}`,
+    );
   else if (route) answer = await user.http(method, route, input);
-  else if (procedures[name]._def.type === 'mutation') answer = await user.http('POST', `/trpc/${name}`, input);
+  else if (procedures[name]._def.type === 'mutation')
+    answer = await user.http('POST', `/trpc/${name}`, input);
   else answer = await user.http('GET', `/trpc/${name}?input=${inUrl(JSON.stringify(input))}`);
-  return { status: answer.status, text: Buffer.isBuffer(answer.body) ? answer.body.toString() : JSON.stringify(answer.body) };
+  return {
+    status: answer.status,
+    text: Buffer.isBuffer(answer.body) ? answer.body.toString() : JSON.stringify(answer.body),
+  };
 }
 
 /** Every row of every table, in an order that does not depend on the database. */
@@ -160,7 +181,11 @@ export async function everyRow(db) {
     await tx.execute(sql`set local time zone 'UTC'`);
     const rows = [];
     for (const table of tablesParentsFirst()) {
-      rows.push((await queryRows(tx, sql`select to_json(${table}.*)::text as row from ${table}`)).map(({ row }) => row).sort());
+      rows.push(
+        (await queryRows(tx, sql`select to_json(${table}.*)::text as row from ${table}`))
+          .map(({ row }) => row)
+          .sort(),
+      );
     }
     return rows;
   });
