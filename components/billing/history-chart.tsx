@@ -6,7 +6,7 @@ import { cx } from '@/components/ui/cx';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { MonthFigures } from '@/hooks/use-billing-overviews';
-import { formatMonth, monthName } from '@shared/domain/date-format';
+import { formatMonthShort, monthName } from '@shared/domain/date-format';
 import { formatMoney, formatMoneyShort } from '@shared/domain/money';
 import { showMonth } from './show-month';
 
@@ -43,7 +43,7 @@ export function HistoryChart({ months }: { months: MonthFigures[] }): ReactEleme
           <Touchable
             key={month}
             aria-label={t('billing.history.bar', {
-              month: formatMonth(month),
+              month: formatMonthShort(month),
               billed: formatMoney(billedCents),
               received: formatMoney(paidCents),
             })}

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useToday } from '@/hooks/use-today';
 import { addMonths, isMonth, monthOf, type Month } from '@shared/domain/calendar';
-import { formatMonth, formatMonthShort } from '@shared/domain/date-format';
+import { formatMonthShort } from '@shared/domain/date-format';
 
 interface MonthStepperProps {
   month: Month;
@@ -27,9 +27,7 @@ export function MonthStepper({ month, onChange }: MonthStepperProps): ReactEleme
         onPress={() => onChange(previous)}
       />
       <Touchable
-        aria-label={
-          month === current ? formatMonth(month) : t('billing.month.current', { month: formatMonth(month) })
-        }
+        accessibilityHint={month === current ? undefined : t('billing.month.current')}
         onPress={() => onChange(current)}
         className="-mx-1.5 min-h-11 min-w-[62px] items-center justify-center"
       >

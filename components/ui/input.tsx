@@ -9,10 +9,24 @@ export interface InputProps extends TextInputProps, Omit<FieldFrameProps, 'child
   leading?: ReactNode;
   trailing?: ReactNode;
   inputClassName?: string;
+  /** Marks the box as wrong when its message is shown elsewhere. */
+  'aria-invalid'?: boolean;
 }
 
 /** A labelled text box that belongs to no form. */
-export function Input({ label, hideLabel, hint, error, className, leading, trailing, inputClassName, onFocus, onBlur, ...props }: InputProps): ReactElement {
+export function Input({
+  label,
+  hideLabel,
+  hint,
+  error,
+  className,
+  leading,
+  trailing,
+  inputClassName,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const colors = useColors();
   return (
@@ -21,7 +35,7 @@ export function Input({ label, hideLabel, hint, error, className, leading, trail
         className={cx(
           'flex-row items-center rounded-control bg-card',
           focused ? 'border-2' : 'border p-px',
-          error ? 'border-error-text' : focused ? 'border-primary' : 'border-field',
+          error || props['aria-invalid'] ? 'border-error-text' : focused ? 'border-primary' : 'border-field',
         )}
       >
         {leading}
@@ -32,7 +46,11 @@ export function Input({ label, hideLabel, hint, error, className, leading, trail
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
           textAlignVertical={props.multiline ? 'top' : 'center'}
-          className={cx('w-0 flex-1 px-3 py-2.5 font-normal text-[1rem] text-ink', props.multiline ? 'min-h-24' : 'min-h-11', inputClassName)}
+          className={cx(
+            'w-0 flex-1 px-3 py-2.5 font-normal text-[1rem] text-ink',
+            props.multiline ? 'min-h-24' : 'min-h-11',
+            inputClassName,
+          )}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

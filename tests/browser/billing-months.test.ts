@@ -73,7 +73,7 @@ describeInBrowser('Cobranças', (world) => {
     await tile(page, /Davi Melo 3 cobranças desde janeiro.*R\$\s900,00 Há 50 dias/);
     await press(page, 'Voltar');
     await press(page, /0% recebido/);
-    await press(page, /^fevereiro de 2027: cobrado R\$\s1\.040,00, recebido R\$\s500,00/);
+    await press(page, /^fev 2027: cobrado R\$\s1\.040,00, recebido R\$\s500,00/);
     await tile(page, /Davi Melo 19 dias de atraso · sem app R\$\s540,00 Atrasada/);
   });
 

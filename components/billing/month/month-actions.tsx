@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { useAttention } from '@/hooks/use-attention';
 import { router } from '@/lib/navigation';
 import type { Month } from '@shared/domain/calendar';
 
+/** On a narrower screen the two buttons stay side by side only without their icons. */
+const WIDTH_FOR_ICONS = 360;
+
 export function MonthActions({ month }: { month: Month }): ReactElement {
   const { t } = useTranslation();
   const { toReviewCount } = useAttention();
+  const withIcons = useWindowDimensions().width >= WIDTH_FOR_ICONS;
   const next =
     toReviewCount > 0
       ? ({
@@ -21,14 +25,14 @@ export function MonthActions({ month }: { month: Month }): ReactElement {
     <View className="flex-row flex-wrap gap-2">
       <Button
         className="min-w-[45%] grow"
-        icon="paper-plane"
+        icon={withIcons ? 'paper-plane' : undefined}
         label={t('billing.billAll')}
         onPress={() => router.push(`/bill-all?month=${month}`)}
       />
       <Button
         className="min-w-[45%] grow"
         variant="secondary"
-        icon={next.icon}
+        icon={withIcons ? next.icon : undefined}
         label={next.label}
         onPress={() => router.push(next.href)}
       />

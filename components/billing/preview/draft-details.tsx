@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -24,7 +24,6 @@ interface DraftDetailsProps {
 export function DraftDetails({ draft, edited, onEdit, onWaive }: DraftDetailsProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const [typing, setTyping] = useState(false);
   const { amountCents, linesCents, dueDate } = edited;
   const plainCents = Math.max(0, linesCents);
   const moved = draft.dueDateMoved && dueDate === draft.dueDate;
@@ -86,9 +85,7 @@ export function DraftDetails({ draft, edited, onEdit, onWaive }: DraftDetailsPro
         aria-label={t('billing.due.of', { name: draft.clientName })}
         value={edited.dueDateText}
         onChangeText={(typed) => onEdit((edit) => ({ ...edit, dueDate: typed }))}
-        onFocus={() => setTyping(true)}
-        onBlur={() => setTyping(false)}
-        error={typing ? undefined : edited.dueDateError}
+        error={edited.dueDateError}
         hint={dueDate && dueDate < today ? t('billing.due.past') : moved ? t('billing.due.moved') : undefined}
       />
     </View>

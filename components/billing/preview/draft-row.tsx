@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -52,12 +52,11 @@ export const DraftRow = memo(function DraftRow({
     edit,
     useStore(store, (state) => state.dueDateForAll),
   );
-  const [typing, setTyping] = useState(false);
 
   const onEdit = (change: (edit: DraftEdit) => DraftEdit): void => store.getState().edit(clientId, change);
   const toggleOpen = (): void => store.getState().open(clientId, !opened);
-  const amountError = typing ? undefined : edited.amountError;
-  const error = amountError ?? (opened ? undefined : edited.dueDateError);
+  // Shown while typing: a message that came on blur would move the next row from under the click that caused it.
+  const error = edited.amountError ?? (opened ? undefined : edited.dueDateError);
   const chips = [
     ...(wasCents === undefined ? [] : [changedChip(wasCents)]),
     ...reasonChips(draft, month, edited.included.length),
@@ -109,12 +108,10 @@ export const DraftRow = memo(function DraftRow({
             <MoneyInput
               hideLabel
               label={t('billing.draft.amount', { name })}
-              inputClassName="text-right"
-              aria-invalid={Boolean(amountError)}
+              inputClassName="text-right font-semibold"
+              aria-invalid={Boolean(edited.amountError)}
               value={edited.amountText}
               onChangeText={(amount) => onEdit((before) => ({ ...before, amount }))}
-              onFocus={() => setTyping(true)}
-              onBlur={() => setTyping(false)}
             />
           </View>
         </View>

@@ -42,15 +42,14 @@ export function describeDraft(draft: Draft, month: Month): string {
 }
 
 function carriedLabels(draft: Draft, month: Month): string[] {
-  const carried = draft.lines.filter((line) => line.month < month && line.amountCents > 0);
-  return distinct(carried.map((line) => line.month).sort()).flatMap((earlier) => {
-    const lines = carried.filter((line) => line.month === earlier);
-    const count = lines.filter((line) => line.kind === 'session').length;
-    const from = formatMonthNear(earlier, month);
-    return [
-      ...(count < lines.length ? [t('billing.draft.carriedFee', { month: from })] : []),
-      ...(count > 0 ? [t('billing.draft.carriedSessions', { count, month: from })] : []),
-    ];
+  return (['fee', 'session'] as const).flatMap((kind) => {
+    const lines = draft.lines.filter(
+      (line) => line.kind === kind && line.month < month && line.amountCents > 0,
+    );
+    const [earlier, ...others] = distinct(lines.map((line) => line.month));
+    if (!earlier) return [];
+    const from = others.length > 0 ? t('billing.draft.earlierMonths') : formatMonthNear(earlier, month);
+    return t(`billing.draft.carried.${kind}`, { count: lines.length, from });
   });
 }
 
