@@ -1,18 +1,35 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChargeChip } from '@/components/billing/charge-chip';
+import { ChargeRow } from '@/components/billing/charge-row';
 import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
 import { PagedSection } from '@/components/ui/paged-section';
 import { useClientCharges } from '@/hooks/use-clients';
+import { useOverlay } from '@/hooks/use-overlay';
 import { router } from '@/lib/navigation';
-import { capitalize, formatMonth } from '@shared/domain/date-format';
 import { formatMoney } from '@shared/domain/money';
+
+const openStatement = (clientId: string): void => router.push(`/statement/${clientId}`);
+
+/** What is left to receive over all months. Nothing when the client is up to date. */
+export function ClientBalance({ clientId }: { clientId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const balanceCents = useClientCharges(clientId).data?.totals.balanceCents;
+  return balanceCents ? (
+    <Notice
+      tone="warning"
+      icon="wallet-outline"
+      title={t('clients.page.balance', { amount: formatMoney(balanceCents) })}
+      onPress={() => openStatement(clientId)}
+    />
+  ) : null;
+}
 
 export function ClientCharges({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useClientCharges(clientId);
+  const overlay = useOverlay();
   const charges = query.data?.items ?? [];
-  const balanceCents = query.data?.totals.balanceCents ?? 0;
   return (
     <>
       <PagedSection
@@ -25,23 +42,14 @@ export function ClientCharges({ clientId }: { clientId: string }): ReactElement 
         }}
       >
         {charges.map((charge) => (
-          <ListRow
-            key={charge.id}
-            title={capitalize(formatMonth(charge.month))}
-            subtitle={formatMoney(charge.amountCents)}
-            trailing={<ChargeChip charge={charge} />}
-            onPress={() => router.push(`/charge/${charge.id}`)}
-          />
+          <ChargeRow key={charge.id} byMonth charge={overlay.charge(charge)} />
         ))}
       </PagedSection>
       {charges.length > 0 && (
         <ListRow
           icon="document-text-outline"
           title={t('clients.page.statement')}
-          subtitle={
-            balanceCents > 0 ? t('clients.page.balance', { amount: formatMoney(balanceCents) }) : undefined
-          }
-          onPress={() => router.push(`/statement/${clientId}`)}
+          onPress={() => openStatement(clientId)}
         />
       )}
     </>

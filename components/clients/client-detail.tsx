@@ -15,7 +15,8 @@ import { Text } from '@/components/ui/text';
 import { useClient, type Client } from '@/hooks/use-clients';
 import { router } from '@/lib/navigation';
 import { formatPhone } from '@shared/domain/phone';
-import { ClientCharges } from './client-charges';
+import { ClientBalance, ClientCharges } from './client-charges';
+import { ContactActions } from './contact-actions';
 import { useClientActions } from './use-client-actions';
 
 function Summary({ name, phone, dueDay, note, linkedUserId }: Client): ReactElement {
@@ -37,6 +38,7 @@ function Summary({ name, phone, dueDay, note, linkedUserId }: Client): ReactElem
           />
         }
       />
+      <ContactActions phone={phone} />
       {note ? (
         <Text selectable className="border-t border-border p-3">
           {note}
@@ -106,6 +108,7 @@ export function ClientDetail({ id }: { id: string }): ReactElement {
                 onPress={edit}
               />
             )}
+            <ClientBalance clientId={id} />
             <ClientEnrollments clientId={id} archived={client.archived} />
             <ClientAppointments clientId={id} archived={client.archived} />
             <ClientCharges clientId={id} />

@@ -18,7 +18,9 @@ export function useClientActions(): ClientActions {
   }
 
   async function offerRemoval(client: Client): Promise<void> {
-    const { balanceCents, unbilledSessions, unbilledCents } = await deletionImpact(client.id);
+    const { balanceCents, unbilledSessions, unbilledCents, activeEnrollments } = await deletionImpact(
+      client.id,
+    );
     if (balanceCents > 0) {
       const amount = formatMoney(balanceCents);
       if (client.archived) return toast.error(t('clients.remove.stillOwes', { amount }));
@@ -30,7 +32,13 @@ export function useClientActions(): ClientActions {
       count: unbilledSessions,
       amount: formatMoney(unbilledCents),
     });
-    const message = [...(unbilledSessions > 0 ? [unbilled] : []), t('clients.remove.body')].join('\n\n');
+    const message = [
+      unbilledSessions > 0 && unbilled,
+      activeEnrollments > 0 && t('clients.remove.enrolled'),
+      t('clients.remove.body'),
+    ]
+      .filter(Boolean)
+      .join('\n\n');
     const title = t('clients.remove.title', { name: client.name });
     if (!(await confirm({ title, message, confirmLabel: t('common.delete'), destructive: true }))) return;
     await remove({ id: client.id });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotificationHint } from '@/components/messages/notification-hint';
 import { signOutWithWarning } from '@/components/offline/sign-out';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { attempt } from '@/components/ui/attempt';
@@ -24,6 +25,7 @@ export function SettingsScreen({ children }: { children: ReactNode }): ReactElem
         subtitle={formatPhone(user.phone)}
         onPress={() => router.push('/profile')}
       />
+      <NotificationHint />
       {children}
       <SectionLabel>{t('account.sections.account')}</SectionLabel>
       <RowGroup>

@@ -93,9 +93,7 @@ async function eraseStoredAnswers({ tx, business }: BusinessWrite, clientId: str
   await tx
     .update(commands)
     .set({ answer: { value: null } })
-    .where(
-      and(eq(commands.userId, business.ownerUserId), sql`strpos(${commands.answer}::text, ${clientId}) > 0`),
-    );
+    .where(and(eq(commands.businessId, business.id), sql`strpos(${commands.answer}::text, ${clientId}) > 0`));
 }
 
 /** Erases the person and keeps the money: their charges and payments stay, under a nameless row. */

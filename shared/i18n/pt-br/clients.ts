@@ -30,6 +30,9 @@ export const clients = {
   },
   page: {
     title: 'Cliente',
+    whatsApp: 'WhatsApp',
+    call: 'Ligar',
+    cannotOpen: 'Este aparelho não tem um app para isso.',
     linked: 'Usa o app',
     unlinked: 'Sem app',
     dueDay: 'Vence todo dia {{day}}',
@@ -52,6 +55,7 @@ export const clients = {
     body: 'Cadastro, matrículas, atendimentos, anotações e comprovantes são apagados para sempre. Os valores recebidos continuam nos totais, sem o nome.',
     unbilled_one: '1 atendimento ({{amount}}) ainda não foi cobrado e será perdido.',
     unbilled_other: '{{count}} atendimentos ({{amount}}) ainda não foram cobrados e serão perdidos.',
+    enrolled: 'Há matrícula ativa: o que ainda não foi cobrado dela será perdido.',
     blocked: 'Não é possível excluir',
     stillOwes: 'Não é possível excluir enquanto houver {{amount}} em cobranças não pagas.',
     done: 'Cliente excluído',
