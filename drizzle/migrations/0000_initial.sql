@@ -301,7 +301,7 @@ CREATE UNIQUE INDEX "charges_one_live_per_month" ON "charges" USING btree ("clie
 CREATE INDEX "charges_business_id_month_index" ON "charges" USING btree ("business_id","month");--> statement-breakpoint
 CREATE INDEX "charges_client_id_month_index" ON "charges" USING btree ("client_id","month");--> statement-breakpoint
 CREATE INDEX "charges_unpaid_index" ON "charges" USING btree ("business_id","month") WHERE ("charges"."voided_at" is null and "charges"."status" <> 'paid');--> statement-breakpoint
-CREATE INDEX "charges_remindable_index" ON "charges" USING btree ("due_date") WHERE "charges"."voided_at" is null and "charges"."status" in ('open', 'rejected') and "charges"."reminders_sent" < 3;--> statement-breakpoint
+CREATE INDEX "charges_remindable_index" ON "charges" USING btree ("business_id","due_date") WHERE "charges"."voided_at" is null and "charges"."status" in ('open', 'rejected') and "charges"."reminders_sent" < 3;--> statement-breakpoint
 CREATE INDEX "clients_business_id_folded_name_id_index" ON "clients" USING btree ("business_id","folded_name","id");--> statement-breakpoint
 CREATE INDEX "clients_phone_index" ON "clients" USING btree ("phone");--> statement-breakpoint
 CREATE INDEX "clients_linked_user_id_index" ON "clients" USING btree ("linked_user_id");--> statement-breakpoint

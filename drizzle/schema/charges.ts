@@ -42,7 +42,7 @@ export const charges = pgTable(
     index().on(table.clientId, table.month),
     index('charges_unpaid_index').on(table.businessId, table.month).where(isUnpaid(table)),
     index('charges_remindable_index')
-      .on(table.dueDate)
+      .on(table.businessId, table.dueDate)
       .where(
         sql`${table.voidedAt} is null and ${table.status} in ('open', 'rejected') and ${table.remindersSent} < 3`,
       ),

@@ -60,7 +60,9 @@ export function openLiveStream({ uri, headers, onChange, onSignedOut }: LiveStre
   async function connect(): Promise<void> {
     const startedAt = Date.now();
     connection = new AbortController();
-    await read().catch(() => undefined);
+    // expo/fetch leaves a read pending for good when the connection ends just after its headers.
+    const aborted = new Promise((resolve) => connection.signal.addEventListener('abort', resolve));
+    await Promise.race([read(), aborted]).catch(() => undefined);
     clearTimeout(timer);
     connection.abort();
     if (closed) return;

@@ -11,6 +11,8 @@ import type { PushMessage } from './push-gateway';
 const STORAGE_KEY = 'notifications';
 const SHOWN_KEPT = 100;
 const LOCAL = 'local:';
+/** iOS throws on a time that has passed by when it is scheduled, which would lose the rest of the plan. */
+const LEAD_MS = 10_000;
 
 /** Keys of what this device has shown and scheduled, so that nothing is said twice by any route. */
 interface Ledger {
@@ -71,7 +73,7 @@ export function scheduleLocalReminders(charges: readonly KnownCharge[]): Promise
     for (const id of waiting) if (id.startsWith(LOCAL)) await notifier.cancel(id);
     const allowed = (await notifier.permission()) === 'granted';
     const plan = allowed
-      ? planLocalReminders(charges, new Date()).filter(({ key }) => !shown.includes(key))
+      ? planLocalReminders(charges, new Date(Date.now() + LEAD_MS)).filter(({ key }) => !shown.includes(key))
       : [];
     for (const { key, at, businessName, chargeIds } of plan) {
       const path = pathOf({

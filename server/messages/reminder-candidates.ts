@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, lt, lte, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lt, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { businesses, charges, clients, reminders, type Charge } from '@/drizzle/schema';
 import { addDays, type Day } from '@shared/domain/calendar';
@@ -48,9 +48,9 @@ function isDue(db: Database, today: Day, timeZone: string): SQL | undefined {
   const intervalAgo = startOfDay(addDays(today, 1 - REMINDER_INTERVAL_DAYS), timeZone);
   return and(
     isOwed,
-    // Literal, and with the plain bound on the due date, so that the partial index applies.
+    // A literal count and a bare due date, so that the partial index applies.
     sql`${charges.remindersSent} < ${sql.raw(String(REMINDER_COUNT))}`,
-    lte(charges.dueDate, today),
+    sql`${charges.dueDate} <= ${today}::date - ${businesses.reminderDaysAfterDue}`,
     sql`${charges.dueDate} + ${businesses.reminderDaysAfterDue} + ${charges.remindersSent} * ${REMINDER_INTERVAL_DAYS}::int <= ${today}::date`,
     or(
       isNull(charges.lastReminderAt),
@@ -71,13 +71,17 @@ export async function zonesInReminderHours(db: Database, now: Date): Promise<str
 export async function businessesWithDue(db: Database, now: Date, channel: SQL): Promise<string[]> {
   const ids: string[] = [];
   for (const timeZone of await zonesInReminderHours(db, now)) {
-    const found = await db
-      .select({ id: charges.businessId })
+    const firstDue = db
+      .select({ id: charges.id })
       .from(charges)
-      .innerJoin(businesses, eq(businesses.id, charges.businessId))
       .innerJoin(clients, eq(clients.id, charges.clientId))
-      .where(and(eq(businesses.timeZone, timeZone), channel, isDue(db, dayIn(now, timeZone), timeZone)))
-      .groupBy(charges.businessId);
+      .where(and(eq(charges.businessId, businesses.id), channel, isDue(db, dayIn(now, timeZone), timeZone)))
+      .limit(1);
+    // Unlike `exists`, this is always one short index probe a business, with statistics or without.
+    const found = await db
+      .select({ id: businesses.id })
+      .from(businesses)
+      .where(and(eq(businesses.timeZone, timeZone), isNotNull(firstDue)));
     for (const business of found) ids.push(business.id);
   }
   return ids;
