@@ -35,8 +35,7 @@ export function PaymentSheet({
 }: ChargeSheetProps & { onPay: (payment: Payment) => Promise<void> }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  // The charge shows the payment before the server has answered.
-  const [balanceCents] = useState(charge.balanceCents);
+  const { balanceCents } = charge;
   const form = useParsedForm(
     { amountCents: formatMoney(balanceCents), paidOn: formatDay(today) },
     {

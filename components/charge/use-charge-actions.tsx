@@ -15,6 +15,8 @@ import { chargeAllows } from '@shared/domain/charge-state';
 import { formatMoney } from '@shared/domain/money';
 import { PaymentSheet, VoidSheet, type Payment } from './charge-sheets';
 
+type SheetName = 'payment' | 'void' | 'reject';
+
 interface ChargeActions {
   menu?: ReactNode;
   footer?: ReactNode;
@@ -25,7 +27,9 @@ interface ChargeActions {
 export function useChargeActions(charge: ShownCharge): ChargeActions {
   const { t } = useTranslation();
   const { markPaid, reject } = useChargeCommands();
-  const [sheet, setSheet] = useState<'payment' | 'void' | 'reject'>();
+  // A sheet decides on the charge as it was when it opened, so a change underneath it is refused.
+  const [{ sheet, seen }, setOpened] = useState<{ sheet?: SheetName; seen: ShownCharge }>({ seen: charge });
+  const setSheet = (name?: SheetName): void => setOpened({ sheet: name, seen: charge });
   const [paying, setPaying] = useState(false);
   const close = (): void => setSheet(undefined);
   const openUpload = (): void => router.push(`/send-receipt?chargeIds=${charge.id}`);
@@ -52,10 +56,10 @@ export function useChargeActions(charge: ShownCharge): ChargeActions {
     toast.undo(message, () => attempt(undo));
   }
 
-  async function pay(payment?: Payment): Promise<void> {
-    const amount = formatMoney(payment?.amountCents ?? charge.balanceCents);
+  async function pay(paid: ShownCharge, payment?: Payment): Promise<void> {
+    const amount = formatMoney(payment?.amountCents ?? paid.balanceCents);
     setPaying(true);
-    const decided = await markPaid(charge, payment).finally(() => setPaying(false));
+    const decided = await markPaid(paid, payment).finally(() => setPaying(false));
     offerUndo(t('receipts.review.approved', { name, amount }), decided);
   }
 
@@ -112,7 +116,7 @@ export function useChargeActions(charge: ShownCharge): ChargeActions {
         icon="checkmark"
         label={t('receipts.review.approve', { count: 1 })}
         loading={paying}
-        onPress={() => attempt(pay)}
+        onPress={() => attempt(() => pay(charge))}
       />
     </>
   );
@@ -122,13 +126,15 @@ export function useChargeActions(charge: ShownCharge): ChargeActions {
     footer: unpaid && <View className="flex-row gap-2">{buttons}</View>,
     sheets: (
       <>
-        {sheet === 'payment' && <PaymentSheet charge={charge} onClose={close} onPay={pay} />}
-        {sheet === 'void' && <VoidSheet charge={charge} onClose={close} />}
+        {sheet === 'payment' && (
+          <PaymentSheet charge={seen} onClose={close} onPay={(payment) => pay(seen, payment)} />
+        )}
+        {sheet === 'void' && <VoidSheet charge={seen} onClose={close} />}
         <RejectSheet
           visible={sheet === 'reject'}
           onClose={close}
           onReject={async (reason) =>
-            offerUndo(t('receipts.review.rejected', { name }), await reject(charge, reason))
+            offerUndo(t('receipts.review.rejected', { name }), await reject(seen, reason))
           }
         />
       </>

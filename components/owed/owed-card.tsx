@@ -17,7 +17,13 @@ const openUpload = (charges: OwedCharge[]): void =>
   router.push(`/send-receipt?chargeIds=${charges.map(({ id }) => id).join(',')}`);
 
 /** The charges still to pay. With several, the Pix code and the receipt are for the ticked ones together. */
-function ToPay({ group: { toPay, payee } }: { group: OwedGroup }): ReactElement {
+function ToPay({
+  group: { toPay, payee },
+  byStudent,
+}: {
+  group: OwedGroup;
+  byStudent: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const [untickedIds, setUntickedIds] = useState<string[]>([]);
   const several = toPay.length > 1;
@@ -39,6 +45,7 @@ function ToPay({ group: { toPay, payee } }: { group: OwedGroup }): ReactElement 
         <OwedChargeEntry
           key={charge.id}
           charge={charge}
+          byStudent={byStudent}
           prominent={!several}
           tick={several ? tickOf(charge) : undefined}
         />
@@ -46,23 +53,28 @@ function ToPay({ group: { toPay, payee } }: { group: OwedGroup }): ReactElement 
       {ticked.length === 0 ? (
         <Notice title={t('receipts.owed.tickOne')} />
       ) : (
-        <View className="gap-2.5 pt-1">
+        <View className="gap-2.5">
           {several && (
-            <View accessible aria-live="polite" className="border-t border-border pt-3">
-              <Text variant="meta">{t('receipts.owed.total', { count: ticked.length })}</Text>
+            <View
+              accessible
+              aria-live="polite"
+              className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border pt-2.5"
+            >
+              <Text tone="muted">{t('receipts.owed.total', { count: ticked.length })}</Text>
               <Text variant="hero">{formatMoney(amountCents)}</Text>
             </View>
           )}
-          <PixBlock payee={payee} amountCents={amountCents} />
-          <Button
-            icon="cloud-upload-outline"
-            label={t(
-              ticked.every(({ status }) => status === 'rejected')
-                ? 'receipts.owed.sendAgain'
-                : 'receipts.owed.send',
-            )}
-            onPress={() => openUpload(ticked)}
-          />
+          <PixBlock payee={payee} amountCents={amountCents}>
+            <Button
+              icon="cloud-upload-outline"
+              label={t(
+                ticked.every(({ status }) => status === 'rejected')
+                  ? 'receipts.owed.sendAgain'
+                  : 'receipts.owed.send',
+              )}
+              onPress={() => openUpload(ticked)}
+            />
+          </PixBlock>
         </View>
       )}
     </View>
@@ -101,10 +113,10 @@ export function OwedCard({ group }: { group: OwedGroup }): ReactElement {
         </View>
         {students.length === 1 && <View className="-mr-3">{students.map(statementOf)}</View>}
       </View>
-      {toPay.length > 0 && <ToPay group={group} />}
+      {toPay.length > 0 && <ToPay group={group} byStudent={students.length > 1} />}
       {underReview.map((charge) => (
         <View key={charge.id} className="pb-3">
-          <OwedChargeEntry charge={charge} />
+          <OwedChargeEntry charge={charge} byStudent={students.length > 1} />
           <Button
             small
             variant="tinted"

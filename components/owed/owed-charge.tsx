@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChargeChip } from '@/components/billing/charge-chip';
-import { chargeTitle, monthAndDue, studentOf } from '@/components/receipts/charge-words';
+import { factLine } from '@/components/billing/charge-text';
+import { chargeTitle, dueText, monthAndDue, monthTitle, studentOf } from '@/components/receipts/charge-words';
 import { Checkbox } from '@/components/ui/checkbox';
+import { cx } from '@/components/ui/cx';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -50,31 +52,53 @@ function Lines({ charge: { lines, paidCents } }: { charge: OwedCharge }): ReactE
 
 interface OwedChargeEntryProps {
   charge: OwedCharge;
+  /** The card has several students, so the name tells charges apart better than the month. */
+  byStudent: boolean;
   /** Its balance is the amount to pay, so it is the card's large figure. */
   prominent?: boolean;
   tick?: { checked: boolean; disabled: boolean; onChange: (checked: boolean) => void };
 }
 
-export function OwedChargeEntry({ charge, prominent, tick }: OwedChargeEntryProps): ReactElement {
+export function OwedChargeEntry({ charge, byStudent, prominent, tick }: OwedChargeEntryProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday(charge.business.timeZone);
-  const title = chargeTitle(charge, today);
+  const balance = formatMoney(charge.balanceCents);
+  const open = (): void => router.push(`/charge/${charge.id}`);
+  // A lone line would only repeat the amount beside it.
+  const explained = prominent || charge.lines.length > 1 || charge.paidCents > 0;
 
   return (
-    <View className="flex-row border-t border-border pt-3">
+    <View className={cx('flex-row items-start border-t border-border pt-2.5', !prominent && 'pb-2.5')}>
       {tick && (
-        <View className="-ml-2.5 -mt-1.5">
-          <Checkbox hideLabel label={t('receipts.owed.include', { charge: title })} {...tick} />
+        <View className="-ml-2.5 -mr-0.5">
+          <Checkbox
+            hideLabel
+            label={t('receipts.owed.include', { charge: chargeTitle(charge, today) })}
+            {...tick}
+          />
         </View>
       )}
-      <View className="flex-1 gap-2">
-        <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
-          <View className="shrink grow basis-[8rem] gap-0.5">
-            <Text variant="row">{studentOf(charge)}</Text>
-            <Text variant="meta">{monthAndDue(charge, today)}</Text>
+      <View className="flex-1 gap-1.5">
+        <Touchable
+          role="link"
+          onPress={open}
+          className="min-h-11 flex-row flex-wrap items-center gap-x-2 gap-y-1"
+        >
+          <View className="shrink grow basis-[7rem] gap-0.5">
+            <Text variant="row">{byStudent ? studentOf(charge) : monthTitle(charge, today)}</Text>
+            <Text variant="meta">
+              {byStudent ? monthAndDue(charge, today) : factLine(studentOf(charge), dueText(charge, today))}
+            </Text>
           </View>
-          <ChargeChip charge={charge} />
-        </View>
+          <View className="items-end gap-0.5">
+            {!prominent && (
+              <Text variant="row" tabular>
+                {balance}
+              </Text>
+            )}
+            <ChargeChip charge={charge} />
+          </View>
+        </Touchable>
         {charge.status === 'rejected' && (
           <Notice
             tone="error"
@@ -82,22 +106,17 @@ export function OwedChargeEntry({ charge, prominent, tick }: OwedChargeEntryProp
             detail={charge.rejectReason ?? undefined}
           />
         )}
-        <Lines charge={charge} />
-        <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant={prominent ? 'hero' : 'row'} tabular>
-            {formatMoney(charge.balanceCents)}
-          </Text>
-          <Touchable
-            role="link"
-            aria-label={t('receipts.owed.detailsOf', { charge: title })}
-            onPress={() => router.push(`/charge/${charge.id}`)}
-            className="min-h-11 justify-center"
-          >
-            <Text variant="label" tone="primary">
-              {t('receipts.owed.details')}
-            </Text>
-          </Touchable>
-        </View>
+        {explained && <Lines charge={charge} />}
+        {prominent && (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="hero">{balance}</Text>
+            <Touchable role="link" onPress={open} className="min-h-11 justify-center">
+              <Text variant="label" tone="primary">
+                {t('receipts.owed.details')}
+              </Text>
+            </Touchable>
+          </View>
+        )}
       </View>
     </View>
   );

@@ -15,18 +15,18 @@ export const studentOf = ({ client }: NamedCharge): string => shownName(client.n
 export const studentsOf = (charges: readonly NamedCharge[]): string =>
   [...new Set(charges.map(studentOf))].join(', ');
 
-const monthTitle = ({ month }: NamedCharge, today: Day): string => capitalize(formatMonthNear(month, today));
+export const monthTitle = ({ month }: NamedCharge, today: Day): string =>
+  capitalize(formatMonthNear(month, today));
 
 /** "Janeiro · Ana Lima" */
 export const chargeTitle = (charge: NamedCharge, today: Day): string =>
   `${monthTitle(charge, today)} · ${studentOf(charge)}`;
 
-/** "Janeiro · vence em 10/01" */
-export function monthAndDue(charge: NamedCharge, today: Day): string {
-  const { dueDate, month } = charge;
+/** "vence em 10/01". The charge's month stands beside it and gives the year. */
+export function dueText({ dueDate, month }: NamedCharge, today: Day): string {
   const wording = dueDate === today ? 'dueToday' : dueDate < today ? 'wasDue' : 'due';
-  return factLine(
-    monthTitle(charge, today),
-    t(`receipts.owed.${wording}`, { day: formatDayNear(dueDate, month) }),
-  );
+  return t(`receipts.owed.${wording}`, { day: formatDayNear(dueDate, month) });
 }
+
+export const monthAndDue = (charge: NamedCharge, today: Day): string =>
+  factLine(monthTitle(charge, today), dueText(charge, today));

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button } from '@/components/ui/button';
+import { cx } from '@/components/ui/cx';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -34,53 +35,42 @@ function Instructions({ text }: { text: string }): ReactElement {
   );
 }
 
-function PixPayment({
-  pix,
-  amountCents,
-  instructions,
-}: {
-  pix: PixAccount;
-  amountCents: number;
-  instructions: string;
-}): ReactElement {
+function PixPayment({ pix, amountCents }: { pix: PixAccount; amountCents: number }): ReactElement {
   const { t } = useTranslation();
   const code = pixCode(pix, amountCents);
   const amount = formatMoney(amountCents);
   const key = formatPixKey(pix);
   return (
     <>
-      <View className={PANEL}>
-        <View className="flex-row flex-wrap items-center justify-center gap-3">
-          {/* Black on white with a margin in the dark too, or bank apps will not scan it. */}
-          <View
-            accessible
-            role="img"
-            aria-label={t('receipts.pix.qr', { amount })}
-            className="rounded-chip bg-white p-2.5"
-          >
-            <QRCode value={code} size={QR_SIZE} ecl="L" />
-          </View>
-          <View className="shrink grow basis-[8rem] gap-1">
-            <Touchable
-              aria-label={t('receipts.pix.copyKey', { key })}
-              onPress={() => copy(pix.key, t('receipts.pix.keyCopied'))}
-              className="min-h-11 justify-center gap-0.5"
-            >
-              <View className="flex-row items-center gap-1.5">
-                <Text variant="meta" className="shrink">
-                  {t('receipts.pix.key', { type: t(`receipts.pixKey.type.${pix.keyType}`) })}
-                </Text>
-                <Icon name="copy-outline" size={14} />
-              </View>
-              <Text variant="label" weight="bold">
-                {key}
-              </Text>
-              <Text variant="meta">{pix.name}</Text>
-            </Touchable>
-            <Text variant="meta">{t('receipts.pix.howTo')}</Text>
-          </View>
+      <View className={cx(PANEL, 'flex-row flex-wrap items-center justify-center')}>
+        {/* Black on white with a margin in the dark too, or bank apps will not scan it. */}
+        <View
+          accessible
+          role="img"
+          aria-label={t('receipts.pix.qr', { amount })}
+          className="rounded-chip bg-white p-2.5"
+        >
+          <QRCode value={code} size={QR_SIZE} ecl="L" />
         </View>
-        {instructions ? <Instructions text={instructions} /> : null}
+        <View className="shrink grow basis-[8rem] gap-1">
+          <Touchable
+            accessibilityHint={t('receipts.pix.copyKey')}
+            onPress={() => copy(pix.key, t('receipts.pix.keyCopied'))}
+            className="min-h-11 justify-center gap-0.5"
+          >
+            <View className="flex-row items-center gap-1.5">
+              <Text variant="meta" className="shrink">
+                {t('receipts.pix.key', { type: t(`receipts.pixKey.type.${pix.keyType}`) })}
+              </Text>
+              <Icon name="copy-outline" size={14} />
+            </View>
+            <Text variant="label" weight="bold">
+              {key}
+            </Text>
+            <Text variant="meta">{pix.name}</Text>
+          </Touchable>
+          <Text variant="meta">{t('receipts.pix.howTo')}</Text>
+        </View>
       </View>
       <Button
         variant="secondary"
@@ -96,16 +86,18 @@ interface PixBlockProps {
   payee: { name: string; paymentInstructions: string; pix: PixAccount | null };
   /** Above zero. */
   amountCents: number;
+  /** The next step, kept right under the way to pay. */
+  children?: ReactNode;
 }
 
 /** How to pay an amount: by Pix when the professional has a key, and by their instructions. */
-export function PixBlock({ payee, amountCents }: PixBlockProps): ReactElement {
+export function PixBlock({ payee, amountCents, children }: PixBlockProps): ReactElement {
   const { t } = useTranslation();
   const instructions = payee.paymentInstructions.trim();
   return (
     <View className="gap-2.5">
       {payee.pix ? (
-        <PixPayment pix={payee.pix} amountCents={amountCents} instructions={instructions} />
+        <PixPayment pix={payee.pix} amountCents={amountCents} />
       ) : (
         <>
           <View className={PANEL}>
@@ -121,6 +113,8 @@ export function PixBlock({ payee, amountCents }: PixBlockProps): ReactElement {
           ) : null}
         </>
       )}
+      {children}
+      {payee.pix && instructions ? <Instructions text={instructions} /> : null}
     </View>
   );
 }

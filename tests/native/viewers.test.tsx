@@ -12,14 +12,22 @@ function Zoomable() {
 
 const content = () => screen.getByTestId('zoomed-content');
 const placed = (x, y, scale) => ({ transform: [{ translateX: x }, { translateY: y }, { scale }] });
-const gesture = (id, events) => act(async () => fireGestureHandler(getByGestureTestId(id), events));
+const gesture = (id, events) =>
+  act(async () => {
+    // The gesture handler takes its new callbacks a tick after each render.
+    await new Promise(setImmediate);
+    fireGestureHandler(getByGestureTestId(id), events);
+  });
+const doubleTap = (point) =>
+  gesture(
+    'double-tap',
+    [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...point })),
+  );
 
 describe('zooming an image', () => {
-  beforeEach(async () => {
+  beforeEach(() => {
     render(<Zoomable />);
     fireEvent(content(), 'layout', { nativeEvent: { layout: { width: 400, height: 800 } } });
-    // The gesture handler takes its new callbacks a tick after each render.
-    await act(() => new Promise(setImmediate));
   });
 
   it('follows a pinch around the fingers', async () => {
@@ -34,9 +42,9 @@ describe('zooming an image', () => {
   });
 
   it('goes in and back out on double taps', async () => {
-    await gesture('double-tap', [{ x: 200, y: 200 }]);
+    await doubleTap({ x: 200, y: 200 });
     expect(content()).toHaveStyle(placed(0, 300, 2.5));
-    await gesture('double-tap', [{ x: 200, y: 400 }]);
+    await doubleTap({ x: 200, y: 400 });
     expect(content()).toHaveStyle({ transform: [expect.anything(), expect.anything(), { scale: 1 }] });
   });
 });

@@ -1,0 +1,135 @@
+import { expect, test } from 'vitest';
+import { startReceiptReader } from '@/server/receipts/reader';
+import { accessibilityFindings, describeInBrowser, press, see } from '../support/browser';
+import { sendFile } from '../support/browser-upload';
+import { owingFamily } from '../support/owing';
+import { pdfFile, pngFile, receiptLines } from '../support/receipt-files';
+
+const TWO_STUDENTS = { 'Bia Rocha': 20_000, 'Caio Rocha': 15_000 };
+
+const states = (pro, ids) =>
+  Promise.all(
+    ids.map(async (id) => {
+      const { status, balanceCents } = await pro.api.charges.get.query({ id });
+      return [status, balanceCents];
+    }),
+  );
+
+describeInBrowser('reviewing receipts', (world) => {
+  test('one tap pays and moves on, a double tap pays only one, and undo brings it back', async () => {
+    const { pro, client, ids } = await owingFamily(world, { students: TWO_STUDENTS });
+    for (const id of ids) await client.upload(id, await pngFile());
+    const page = await world.open('/review', { as: pro });
+    await see(page, '1 de 2');
+    expect(await accessibilityFindings(page)).toEqual([]);
+
+    await page.getByRole('button', { name: 'Marcar como paga' }).dblclick({ delay: 100 });
+    await see(page, '2 de 2');
+    await see(page, 'Caio Rocha');
+    await expect
+      .poll(() => states(pro, ids))
+      .toEqual([
+        ['paid', 0],
+        ['underReview', 15_000],
+      ]);
+
+    await press(page, 'Desfazer');
+    await see(page, '1 de 2');
+    await see(page, 'Bia Rocha', { exact: true });
+    expect(await states(pro, ids)).toEqual([
+      ['underReview', 20_000],
+      ['underReview', 15_000],
+    ]);
+  });
+
+  test('one receipt for two months is spread oldest first, and each part can be edited', async () => {
+    const { pro, client, ids } = await owingFamily(world, { months: ['2026-12', '2027-01'] });
+    await client.upload(ids, await pngFile());
+    const page = await world.open('/review', { as: pro });
+    const field = (name) => page.getByRole('textbox', { name });
+
+    await field('Valor recebido').fill('400,01');
+    await press(page, /Marcar como pagas|Registrar/);
+    await see(page, 'O valor passa do saldo');
+    await field('Valor recebido').fill('250');
+    expect(await field(/Dezembro/).inputValue()).toMatch(/\s200,00$/);
+    expect(await field(/Janeiro/).inputValue()).toMatch(/\s50,00$/);
+
+    await field(/Janeiro/).fill('80,5');
+    await press(page, /Registrar R\$\s280,50/);
+    await see(page, 'Tudo conferido');
+    await expect
+      .poll(() => states(pro, ids))
+      .toEqual([
+        ['paid', 0],
+        ['open', 11_950],
+      ]);
+  });
+
+  test('approving a receipt that was just replaced is refused, and the new one is shown', async () => {
+    const { pro, client, ids } = await owingFamily(world);
+    await client.upload(ids, await pngFile());
+    const page = await world.open('/review', { as: pro });
+    await page.getByRole('img', { name: 'Comprovante' }).waitFor();
+
+    let status;
+    await page.route(
+      /\/trpc\/.*approve/,
+      async (route) => {
+        await client.upload(ids, await pdfFile());
+        const response = await route.fetch();
+        status = response.status();
+        await route.fulfill({ response });
+      },
+      { times: 1 },
+    );
+    await press(page, 'Marcar como paga');
+
+    await see(page, 'PDF · 1 página');
+    await page
+      .getByRole('alert')
+      .filter({ hasText: /comprovante|cobrança/ })
+      .first()
+      .waitFor();
+    expect(status).toBe(409);
+    expect(await states(pro, ids)).toEqual([['underReview', 20_000]]);
+  });
+
+  test('every page of a PDF is drawn, and its read amount does not replace what is expected', async () => {
+    const { pro, client, ids } = await owingFamily(world);
+    await client.upload(ids, await pdfFile(receiptLines({ amount: '180,00' }), ['Segunda'], ['Terceira']));
+    const page = await world.open('/review', { as: pro });
+    await see(page, 'Lendo o comprovante');
+    await startReceiptReader(world.runtime);
+    await see(page, 'O valor lido é diferente');
+    expect(await page.getByRole('textbox', { name: 'Valor recebido' }).inputValue()).toMatch(/\s200,00$/);
+
+    await press(page, 'Ampliar comprovante');
+    for (const number of [1, 2, 3]) {
+      const sheet = page.getByRole('dialog').getByRole('img', { name: `Página ${number} de 3` });
+      await sheet.scrollIntoViewIfNeeded();
+      const hasInk = await sheet
+        .locator('canvas')
+        .evaluate((canvas) =>
+          canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height).data.includes(0),
+        );
+      expect(hasInk).toBe(true);
+    }
+  });
+
+  test('the professional attaches a receipt and lands on it, ahead of older ones', async () => {
+    const { pro, client, ids } = await owingFamily(world, { students: TWO_STUDENTS });
+    await client.upload(ids[0], await pngFile());
+    const page = await world.open(`/send-receipt?chargeIds=${ids[1]}`, { as: pro });
+    await sendFile(page, await pngFile(), 'Anexar comprovante');
+
+    await see(page, '1 de 2');
+    await press(page, 'Marcar como paga');
+    await expect
+      .poll(() => states(pro, ids))
+      .toEqual([
+        ['underReview', 20_000],
+        ['paid', 0],
+      ]);
+  });
+});
