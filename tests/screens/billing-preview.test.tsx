@@ -43,6 +43,19 @@ test('a session without an enrollment is billed only when ticked, on top of a ty
   ]);
 });
 
+test('a typed amount outlives settled sessions, and its row says what the lines now add up to', async () => {
+  const pro = await backend.professional();
+  await enrollPerSession(pro);
+  backend.setTime('2027-01-20T12:00:00Z');
+  await renderApp('/bill-all', { as: pro });
+  fireEvent.changeText(await screen.findByLabelText('Valor de Ana Lima'), '150');
+  await press(/aulas passadas sem confirmação/);
+  await press(/19\/01/, 'checkbox');
+  await press('Marcar 1 como realizada');
+  expect(await screen.findByText('Os itens agora somam R$ 180,00. Confira o valor.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Valor de Ana Lima')).toHaveDisplayValue('150');
+});
+
 test('offline there is no preview, and a confirmation that waited is sent before one is made', async () => {
   const pro = await backend.professional();
   const { sessions } = await enrollPerSession(pro);

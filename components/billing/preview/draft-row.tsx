@@ -58,7 +58,7 @@ export const DraftRow = memo(function DraftRow({
   // Shown while typing: a message that came on blur would move the next row from under the click that caused it.
   const error = edited.amountError ?? (opened ? undefined : edited.dueDateError);
   const chips = [
-    ...(wasCents === undefined ? [] : [changedChip(wasCents)]),
+    ...(wasCents === undefined ? [] : [changedChip(wasCents, edited)]),
     ...reasonChips(draft, month, edited.included.length),
   ];
   const characters = Math.min(Math.max(edited.amountText.length, FIELD.minCharacters), FIELD.maxCharacters);

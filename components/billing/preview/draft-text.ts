@@ -2,6 +2,7 @@ import type { StatusChipProps } from '@/components/ui/status-chip';
 import { firstDayOf, lastDayOf, type Month } from '@shared/domain/calendar';
 import { formatDayShort, formatMonthNear } from '@shared/domain/date-format';
 import type { Draft } from '@shared/domain/draft';
+import type { EditedDraft } from '@shared/domain/draft-edit';
 import type { DraftLine } from '@shared/domain/draft-lines';
 import { formatMoney, sumCents } from '@shared/domain/money';
 import { t } from '@shared/i18n';
@@ -93,10 +94,14 @@ export function reasonChips(draft: Draft, month: Month, includedCount: number): 
 }
 
 /** For a draft that changed while the preview was open. `wasCents` is null if it was not there. */
-export function changedChip(wasCents: number | null): StatusChipProps {
-  const label =
-    wasCents === null
-      ? t('billing.draft.added')
-      : t('billing.draft.changed', { amount: formatMoney(wasCents) });
-  return { label, icon: 'refresh', tone: 'warning' };
+export function changedChip(
+  wasCents: number | null,
+  { amountCents, linesCents }: EditedDraft,
+): StatusChipProps {
+  const look = { icon: 'refresh', tone: 'warning' } as const;
+  if (wasCents === null) return { ...look, label: t('billing.draft.added') };
+  // An amount that the user set stays in its field, so the field alone would hide the change.
+  return amountCents === Math.max(0, linesCents)
+    ? { ...look, label: t('billing.draft.changed', { amount: formatMoney(wasCents) }) }
+    : { ...look, label: t('billing.draft.changedUnderEdit', { amount: formatMoney(linesCents) }) };
 }

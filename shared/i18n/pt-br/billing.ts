@@ -126,6 +126,7 @@ export const billing = {
     newClient: 'Primeira cobrança',
     amountChanged: 'A anterior foi de {{amount}}',
     changed: 'Mudou agora: era {{amount}}',
+    changedUnderEdit: 'Os itens agora somam {{amount}}. Confira o valor.',
     added: 'Entrou agora',
     earlierMonths: 'meses anteriores',
     carried: {
