@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StackScreen } from '@/components/shell/stack-screen';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
 import { Text } from '@/components/ui/text';
 import { useAppointment, type AgendaItem } from '@/hooks/use-agenda';
@@ -68,11 +67,20 @@ function Actions({ appointment }: { appointment: AgendaItem }): ReactElement {
 function Content({ appointment }: { appointment: AgendaItem }): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useBusiness();
-  const { start, clientName, serviceName, cancelledBy } = appointment;
+  const { start, clientId, clientName, serviceName, cancelledBy } = appointment;
   return (
     <>
       <PreviousNote appointment={appointment} />
-      <Text variant="label">{capitalize(formatDayLong(dayIn(start, timeZone)))}</Text>
+      <View className="-my-2 flex-row flex-wrap items-center justify-between">
+        <Text variant="label">{capitalize(formatDayLong(dayIn(start, timeZone)))}</Text>
+        <Button
+          small
+          variant="ghost"
+          className="-mr-3"
+          label={t('schedule.detail.openClient')}
+          onPress={() => router.push(`/client/${clientId}`)}
+        />
+      </View>
       <SessionCard
         session={appointment}
         timeZone={timeZone}
@@ -87,23 +95,11 @@ function Content({ appointment }: { appointment: AgendaItem }): ReactElement {
 
 export function AppointmentDetail({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useAppointment(id);
-  const { clientId, clientName } = query.data ?? {};
   return (
-    <StackScreen
-      title={t('schedule.detail.title')}
-      backTo="/today"
-      actions={
-        clientName ? (
-          <IconButton
-            icon="person-outline"
-            label={t('schedule.detail.openClient', { name: clientName })}
-            onPress={() => router.push(`/client/${clientId}`)}
-          />
-        ) : null
-      }
-    >
-      <QueryState query={query}>{(appointment) => <Content key={id} appointment={appointment} />}</QueryState>
+    <StackScreen title={t('schedule.detail.title')} backTo="/today">
+      <QueryState query={useAppointment(id)}>
+        {(appointment) => <Content key={id} appointment={appointment} />}
+      </QueryState>
     </StackScreen>
   );
 }

@@ -70,7 +70,7 @@ export function FreeTimes({ starts, timeZone }: { starts: string[]; timeZone: st
                 setValue('time', time, { shouldDirty: true, shouldValidate: true });
               }}
               className={cx(
-                'grow basis-[28%] items-center rounded-control border p-2',
+                'min-w-[5rem] grow basis-[28%] items-center rounded-control border p-2',
                 chosen ? 'border-primary bg-primary' : 'border-border bg-card',
               )}
             >

@@ -10,6 +10,12 @@ import { weekdayShort } from '@shared/domain/session-format';
 
 const AROUND = [-3, -2, -1, 0, 1, 2, 3];
 
+/** Seven columns have little room for large text, and the header repeats the day in full. */
+const capped = (fontSize: number) => ({
+  maxFontSizeMultiplier: 1.3,
+  style: { fontSize, lineHeight: fontSize + 4 },
+});
+
 interface WeekStripProps {
   day: Day;
   today: Day;
@@ -44,10 +50,10 @@ export function WeekStrip({ day, today, onChange }: WeekStripProps): ReactElemen
                     : 'border-border bg-card',
               )}
             >
-              <Text variant="meta" tone={tone} maxFontSizeMultiplier={1.3}>
+              <Text variant="meta" tone={tone} {...capped(12)}>
                 {weekdayShort(weekdayOf(each))}
               </Text>
-              <Text variant="row" weight="bold" tone={tone} maxFontSizeMultiplier={1.3}>
+              <Text variant="row" weight="bold" tone={tone} {...capped(15)}>
                 {Number(each.slice(8))}
               </Text>
             </View>

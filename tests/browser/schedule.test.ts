@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { accessibilityFindings, describeInBrowser, press, see } from '../support/browser';
+import { pngFile } from '../support/receipt-files';
 import { at, scheduleFixture } from '../support/schedule';
 
 const fill = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
@@ -93,6 +94,27 @@ describeInBrowser('schedule screens', (world) => {
     await press(page, 'Cancelar horário');
     await see(page, 'Cancelado', { exact: true });
     await expect.poll(agenda).toMatchObject([{ start: at('2027-01-08 16:00'), cancelledBy: 'client' }]);
+  });
+
+  test('"Não sou eu" takes a professional\'s sessions off the list', async () => {
+    const { ana, book } = await scheduleFixture(world);
+    await book('2027-01-08 14:00');
+    const page = await world.open('/sessions', { as: ana });
+    await press(page, /^Não sou eu:/);
+    await see(page, 'Você não é Ana Lima?');
+    await press(page, /^Não sou eu$/);
+    await see(page, 'Nenhuma aula marcada');
+    expect((await ana.api.appointments.mine.query({})).items).toEqual([]);
+  });
+
+  test('Hoje counts the receipts that wait for review', async () => {
+    const { pro, ana, enroll } = await scheduleFixture(world);
+    await enroll({ billingType: 'monthly' });
+    const { body } = await pro.bulk({ month: '2027-01' });
+    await ana.upload(body.created[0].id, await pngFile());
+    const page = await world.open('/today', { as: pro });
+    await press(page, '1 comprovante para conferir');
+    await expect.poll(() => new URL(page.url()).pathname).toBe('/review');
   });
 
   test('a note survives a reload in the middle of typing', async () => {

@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { Alert } from 'react-native';
 import { refreshAll } from '@/lib/api';
-import { fakeBackend, renderApp } from '../support/render-app';
+import { t } from '@shared/i18n';
+import { fakeBackend, network, renderApp } from '../support/render-app';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -13,7 +14,7 @@ jest.mock('expo-haptics', () => ({
 const backend = fakeBackend();
 const { scheduleFixture } = globalThis.requireOutsideJest('./schedule.ts');
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (name, role = 'button') => void fireEvent.press(await screen.findByRole(role, { name }));
 const noteField = () => screen.findByLabelText('Anotação deste atendimento');
 
 test("Hoje lists the day's sessions with their status, and another day is a tap away", async () => {
@@ -57,6 +58,27 @@ test('confirming gives a haptic, and cancelling asks first', async () => {
   await act(async () => buttons.find(({ style }) => style === 'destructive').onPress());
   await screen.findByText('Inglês · Cancelado por você');
   expect(screen.queryByRole('button', { name: 'Remarcar' })).toBeNull();
+});
+
+test('offline, a confirmation and a note show at once as pending', async () => {
+  const { pro, book } = await scheduleFixture(backend);
+  await renderApp(`/appointment/${(await book('2027-01-06 10:00')).id}`, { as: pro });
+  const field = await noteField();
+  await act(async () => network.cut());
+
+  await press('Confirmar');
+  fireEvent.changeText(field, 'Sem sinal');
+  await screen.findByText(/^Salva neste aparelho/);
+  expect(screen.getByText('Confirmado')).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: t('offline.pending') })).toBeOnTheScreen();
+});
+
+test('a note past the limit says so and stays on screen', async () => {
+  const { pro, book } = await scheduleFixture(backend);
+  await renderApp(`/appointment/${(await book('2027-01-06 10:00')).id}`, { as: pro });
+  fireEvent.changeText(await noteField(), 'a'.repeat(10_001));
+  await screen.findByText(/^Use no máximo/);
+  expect((await noteField()).props.value).toHaveLength(10_001);
 });
 
 test('a note is saved on leaving straight after typing', async () => {

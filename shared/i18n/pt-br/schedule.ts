@@ -36,7 +36,7 @@ export const schedule = {
   },
   detail: {
     title: 'Atendimento',
-    openClient: 'Ver cliente {{name}}',
+    openClient: 'Ver cliente',
     minutes: '{{count}} min',
     previousNote: 'Anotação anterior · {{day}}',
     noPreviousNote: 'O atendimento anterior ({{day}}) não tem anotação.',
