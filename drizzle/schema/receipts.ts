@@ -1,15 +1,5 @@
 import { sql } from 'drizzle-orm';
-import {
-  bigint,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  primaryKey,
-  text,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { bigint, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { MODES } from '../../shared/domain/business';
 import { RECEIPT_DECISIONS } from '../../shared/domain/charge-state';
 import type { ReceiptReading } from '../../shared/domain/receipt-reading';

@@ -3,7 +3,6 @@ import { businesses, charges, clients, isUnpaid, receipts, users } from '@/drizz
 import { isClientOf } from '../clients/client-list';
 import { announceToClients, lockAccounts } from '../clients/linking';
 import { only } from '../db/rows';
-import type { Database } from '../db/store';
 import { announceChange } from '../messages/announce';
 import type { Caller } from '../runtime';
 import { findOwnBusiness } from './ownership';
