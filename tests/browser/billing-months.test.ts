@@ -77,6 +77,18 @@ describeInBrowser('Cobranças', (world) => {
     await tile(page, /Davi Melo 19 dias de atraso · sem app R\$\s540,00 Atrasada/);
   });
 
+  test('the search keeps every key typed while its answers load', async () => {
+    const pro = await world.professional();
+    await issueCharge(pro, { name: 'Ana Lima' });
+    await issueCharge(pro, { name: 'João Conceição' });
+    const page = await world.open('/billing', { as: pro });
+    await press(page, 'Buscar cliente');
+    await page.getByRole('searchbox').pressSequentially('conceicao');
+    await page.getByText('Ana Lima').waitFor({ state: 'detached' });
+    await see(page, 'João Conceição');
+    expect(await page.getByRole('searchbox').inputValue()).toBe('conceicao');
+  });
+
   test('a month and a year are saved as CSV files that keep their encoding mark', async () => {
     const pro = await world.professional();
     await issueCharge(pro, { name: 'João Conceição', amountCents: 125_050 });

@@ -1,21 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/notice';
 import type { Preview } from '@/hooks/use-billing-preview';
 import type { Month } from '@shared/domain/calendar';
 import { capitalize, formatMonthNear, monthName } from '@shared/domain/date-format';
-import { UnconfirmedSheet } from './unconfirmed-sheet';
 
 interface PreviewNoticesProps {
   preview: Preview;
-  onSettled: () => Promise<void>;
+  onReview: () => void;
   onOpenMonth: (month: Month) => void;
 }
 
 /** What the drafts leave out, and what to do about it. */
-export function PreviewNotices({ preview, onSettled, onOpenMonth }: PreviewNoticesProps): ReactElement {
+export function PreviewNotices({ preview, onReview, onOpenMonth }: PreviewNoticesProps): ReactElement {
   const { t } = useTranslation();
-  const [reviewing, setReviewing] = useState(false);
   const { month, unconfirmed } = preview;
   const [neverBilled, ...laterOnes] = preview.neverBilledMonths;
   return (
@@ -27,7 +25,7 @@ export function PreviewNotices({ preview, onSettled, onOpenMonth }: PreviewNotic
           title={t('billing.unconfirmed.notice', { count: unconfirmed.length })}
           detail={t('billing.unconfirmed.hint', { count: unconfirmed.length })}
           actionLabel={t('billing.unconfirmed.review')}
-          onPress={() => setReviewing(true)}
+          onPress={onReview}
         />
       )}
       {neverBilled ? (
@@ -48,9 +46,6 @@ export function PreviewNotices({ preview, onSettled, onOpenMonth }: PreviewNotic
           title={t('billing.preview.notOver', { month: capitalize(monthName(month)) })}
           detail={t('billing.preview.notOverHint')}
         />
-      )}
-      {reviewing && (
-        <UnconfirmedSheet sessions={unconfirmed} onSettled={onSettled} onClose={() => setReviewing(false)} />
       )}
     </>
   );

@@ -16,6 +16,7 @@ import { DraftList, type DraftListHandle } from './draft-list';
 import { createEditsStore } from './edits-store';
 import { IssueBar } from './issue-bar';
 import { PreviewNotices } from './preview-notices';
+import { UnconfirmedSheet } from './unconfirmed-sheet';
 
 function MonthPreview({ month }: { month: Month }): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ function MonthPreview({ month }: { month: Month }): ReactElement {
   const preview = held.data;
   const [store] = useState(createEditsStore);
   const list = useRef<DraftListHandle>(null);
+  const [reviewing, setReviewing] = useState(false);
   const [issued, setIssued] = useState(false);
 
   const hasDrafts = preview !== undefined && allDrafts(preview).length > 0;
@@ -74,10 +76,20 @@ function MonthPreview({ month }: { month: Month }): ReactElement {
               store={store}
               refresh={held.refresh}
               onSeeCharges={() => showMonth(month)}
-              notices={<PreviewNotices preview={shown} onSettled={held.refresh} onOpenMonth={openMonth} />}
+              notices={
+                <PreviewNotices preview={shown} onReview={() => setReviewing(true)} onOpenMonth={openMonth} />
+              }
             />
           )}
         </QueryState>
+      )}
+      {/* Outside the drafts' list: in a browser, a list inside another does not scroll by itself. */}
+      {preview && reviewing && (
+        <UnconfirmedSheet
+          sessions={preview.unconfirmed}
+          onSettled={held.refresh}
+          onClose={() => setReviewing(false)}
+        />
       )}
     </StackScreen>
   );
