@@ -50,17 +50,16 @@ export default function ReminderSettings(): ReactElement {
         label={t('messages.settings.offset')}
         hint={t('messages.settings.offsetHint')}
       />
-      <SwitchRow
-        title={t('messages.settings.sms')}
-        subtitle={
-          smsAvailable
-            ? t('messages.settings.smsHint', { cap: SMS_DAILY_CAPS.business })
-            : t('messages.settings.smsUnavailable')
-        }
-        disabled={!smsAvailable}
-        value={smsReminders}
-        onChange={(value) => form.setValue('smsReminders', value, { shouldDirty: true })}
-      />
+      {smsAvailable ? (
+        <SwitchRow
+          title={t('messages.settings.sms')}
+          subtitle={t('messages.settings.smsHint', { cap: SMS_DAILY_CAPS.business })}
+          value={smsReminders}
+          onChange={(value) => form.setValue('smsReminders', value, { shouldDirty: true })}
+        />
+      ) : (
+        <Text tone="muted">{t('messages.settings.smsUnavailable')}</Text>
+      )}
       <ReminderExample daysAfterDue={parseOffset(offset).value} withSms={smsReminders} />
     </FormScreen>
   );

@@ -22,7 +22,7 @@ function ProblemCard({
       <Text tone="error">{willRetry ? t('offline.willRetry', { reason }) : reason}</Text>
       {note ? (
         <>
-          <Text selectable className="rounded-control bg-tinted p-3">
+          <Text selectable className="rounded-control bg-page p-3">
             {note}
           </Text>
           <Button

@@ -30,6 +30,7 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 // Only the fake network reaches the server.
 globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));

@@ -78,7 +78,7 @@ export const messages = {
     dates: 'Vencendo em {{due}}, os lembretes saem em {{first}}, {{second}} e {{third}}.',
     sms: 'Enviar também por SMS',
     smsHint: 'Para quem não tem o app ou não recebeu o lembrete em um dia. Até {{cap}} por dia.',
-    smsUnavailable: 'Este servidor não tem um serviço de SMS configurado.',
+    smsUnavailable: 'Lembretes por SMS não estão disponíveis: este servidor não tem um serviço de SMS.',
     example: 'Exemplo da mensagem',
     smsExample: 'Exemplo do SMS',
   },
