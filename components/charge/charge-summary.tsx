@@ -41,7 +41,11 @@ export function ChargeSummary({ charge }: { charge: ShownCharge }): ReactElement
         </View>
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="hero" tone={voidedAt ? 'muted' : 'default'} className={voidedAt ? 'line-through' : ''}>
+        <Text
+          variant="hero"
+          tone={voidedAt ? 'muted' : 'default'}
+          className={voidedAt ? 'max-w-full line-through' : 'max-w-full'}
+        >
           {formatMoney(balanceCents || amountCents)}
         </Text>
         <ChargeChip charge={charge} />

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { studentOf } from '@/components/receipts/charge-words';
+import { DecisionBar } from '@/components/receipts/decision-bar';
 import { RejectSheet } from '@/components/receipts/reject-sheet';
 import { showActionMenu } from '@/components/ui/action-menu';
 import { attempt } from '@/components/ui/attempt';
@@ -90,40 +90,25 @@ export function useChargeActions(charge: ShownCharge): ChargeActions {
 
   // A waiting receipt is approved in the queue, where its hints and its other charges are in sight.
   const buttons = waiting ? (
-    <>
-      <Button
-        className="grow"
-        variant="danger"
-        label={t('receipts.review.reject')}
-        onPress={() => setSheet('reject')}
-      />
-      <Button
-        className="shrink grow-[3]"
-        label={t('chargePage.review')}
-        onPress={() => router.push(`/review?chargeId=${charge.id}`)}
-      />
-    </>
+    <DecisionBar
+      other={{ variant: 'danger', label: t('receipts.review.reject'), onPress: () => setSheet('reject') }}
+      main={{ label: t('chargePage.review'), onPress: () => router.push(`/review?chargeId=${charge.id}`) }}
+    />
   ) : (
-    <>
-      <Button
-        className="grow"
-        variant="secondary"
-        label={t('chargePage.otherAmount')}
-        onPress={() => setSheet('payment')}
-      />
-      <Button
-        className="shrink grow-[3]"
-        icon="checkmark"
-        label={t('receipts.review.approve', { count: 1 })}
-        loading={paying}
-        onPress={() => attempt(() => pay(charge))}
-      />
-    </>
+    <DecisionBar
+      other={{ variant: 'secondary', label: t('chargePage.otherAmount'), onPress: () => setSheet('payment') }}
+      main={{
+        icon: 'checkmark',
+        label: t('receipts.review.approve', { count: 1 }),
+        loading: paying,
+        onPress: () => attempt(() => pay(charge)),
+      }}
+    />
   );
 
   return {
     menu: unpaid && <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={openMenu} />,
-    footer: unpaid && <View className="flex-row gap-2">{buttons}</View>,
+    footer: unpaid && buttons,
     sheets: (
       <>
         {sheet === 'payment' && (

@@ -61,7 +61,9 @@ function ToPay({
               className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border pt-2.5"
             >
               <Text tone="muted">{t('receipts.owed.total', { count: ticked.length })}</Text>
-              <Text variant="hero">{formatMoney(amountCents)}</Text>
+              <Text variant="hero" className="max-w-full">
+                {formatMoney(amountCents)}
+              </Text>
             </View>
           )}
           <PixBlock payee={payee} amountCents={amountCents}>
@@ -99,9 +101,9 @@ export function OwedCard({ group }: { group: OwedGroup }): ReactElement {
 
   return (
     <Card flush className="px-4 pt-3.5">
-      <View className="flex-row items-center gap-2.5 pb-3">
+      <View className="flex-row flex-wrap items-center gap-x-2.5 pb-3">
         <Avatar name={business.name} />
-        <View className="flex-1 gap-0.5">
+        <View className="shrink grow basis-[6rem] gap-0.5">
           <Text role="heading" aria-level={2} variant="row" numberOfLines={2}>
             {business.name}
           </Text>

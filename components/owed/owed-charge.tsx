@@ -109,7 +109,9 @@ export function OwedChargeEntry({ charge, byStudent, prominent, tick }: OwedChar
         {explained && <Lines charge={charge} />}
         {prominent && (
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text variant="hero">{balance}</Text>
+            <Text variant="hero" className="max-w-full">
+              {balance}
+            </Text>
             <Touchable role="link" onPress={open} className="min-h-11 justify-center">
               <Text variant="label" tone="primary">
                 {t('receipts.owed.details')}

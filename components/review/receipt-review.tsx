@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChargeChip } from '@/components/billing/charge-chip';
 import { monthAndDue, studentsOf } from '@/components/receipts/charge-words';
+import { DecisionBar } from '@/components/receipts/decision-bar';
 import { ReceiptPreview } from '@/components/receipts/receipt-preview';
 import { RejectSheet } from '@/components/receipts/reject-sheet';
 import { StackScreen } from '@/components/shell/stack-screen';
 import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
@@ -97,23 +97,21 @@ export function ReceiptReview({
       backTo="/billing"
       actions={headerActions}
       footer={
-        <View className="flex-row gap-2">
-          <Button
-            className="grow"
-            variant="danger"
-            label={t('receipts.review.reject')}
-            disabled={!settled || approving}
-            onPress={() => setRejecting(true)}
-          />
-          <Button
-            className="shrink grow-[3]"
-            icon="checkmark"
-            label={approveLabel}
-            disabled={!settled}
-            loading={approving}
-            onPress={approve}
-          />
-        </View>
+        <DecisionBar
+          other={{
+            variant: 'danger',
+            label: t('receipts.review.reject'),
+            disabled: !settled || approving,
+            onPress: () => setRejecting(true),
+          }}
+          main={{
+            icon: 'checkmark',
+            label: approveLabel,
+            disabled: !settled,
+            loading: approving,
+            onPress: approve,
+          }}
+        />
       }
     >
       <ExpectedRow item={item} />

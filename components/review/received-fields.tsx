@@ -34,7 +34,8 @@ export function ReceivedFields({
           onChangeText={form.typeTotal}
         />
         <DayInput
-          className="grow basis-[10rem]"
+          // iOS unfolds its calendar under the field, and needs the whole width for it.
+          className="ios:basis-full grow basis-[10rem]"
           label={t('receipts.review.receivedOn')}
           value={form.day}
           error={errors.dayError}
