@@ -36,6 +36,29 @@ test("Hoje lists the day's sessions with their status, and another day is a tap 
   expect(await screen.findByText('10:00 – 11:00')).toBeOnTheScreen();
 });
 
+test("the system's date picker opens any day", async () => {
+  const { pro, book } = await scheduleFixture(backend);
+  await book('2027-02-15 21:30');
+  await renderApp('/today', { as: pro });
+  await press('Escolher outra data');
+
+  // Android would reopen the dialog, dropping the user's choice, if a refresh changed its handler.
+  const { onChange } = screen.UNSAFE_getByType('DateTimePicker').props;
+  await book('2027-01-06 10:00');
+  await act(refreshAll);
+  await screen.findByText('10:00 – 11:00');
+  expect(screen.UNSAFE_getByType('DateTimePicker').props.onChange).toBe(onChange);
+
+  fireEvent(
+    screen.UNSAFE_getByType('DateTimePicker'),
+    'change',
+    { type: 'set' },
+    new Date('2027-02-15T12:00:00Z'),
+  );
+  expect(await screen.findByText('21:30 – 22:30')).toBeOnTheScreen();
+  expect(screen.getByText('segunda-feira, 15 de fevereiro')).toBeOnTheScreen();
+});
+
 test('an empty day offers to add an appointment', async () => {
   await renderApp('/today', { as: await backend.professional() });
   await screen.findByText('Nenhum atendimento hoje');
