@@ -4,11 +4,21 @@ const ReactNativeEnvironment = require('react-native/jest/react-native-env');
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    // The cache's hour-long clean-up timers must not keep a finished test file alive.
-    this.global.setTimeout = (...args) => setTimeout(...args).unref();
+    this.timers = new Set();
+    this.global.setTimeout = (...args) => {
+      const timer = setTimeout(...args);
+      this.timers.add(timer);
+      return timer;
+    };
     this.global.requireOutsideJest = (path) => {
       require('tsx/cjs');
       return require(path);
     };
+  }
+
+  // A toast's or the cache's timer must neither fire during the next file nor keep the run alive.
+  async teardown() {
+    this.timers?.forEach(clearTimeout);
+    await super.teardown();
   }
 };
