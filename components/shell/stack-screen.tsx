@@ -31,7 +31,7 @@ export function StackScreen({ title, actions, backTo, modal, ...screen }: StackS
             onPress={() => goBack(backTo)}
             className="-ml-3"
           />
-          <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+          <Text role="heading" variant="heading" numberOfLines={2} className="min-w-0 flex-1">
             {title}
           </Text>
           <View className="flex-row items-center gap-2">{actions}</View>
