@@ -120,7 +120,7 @@ describeInBrowser('Cobranças', (world) => {
     await amount.fill('345,5');
     await press(page, 'Emitir cobrança');
     await page.waitForURL(/\/charge\//);
-    const charge = await pro.api.charges.get.query({ id: page.url().split('/').at(-1) });
+    const charge = await pro.api.charges.get.query({ id: new URL(page.url()).pathname.split('/').at(-1) });
     expect(charge).toMatchObject({
       month: '2027-02',
       dueDate: '2027-02-10',

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '@/components/ui/card';
 import { Checkbox } from '@/components/ui/checkbox';
@@ -19,9 +19,6 @@ import { factLine } from '../charge-text';
 import { DraftDetails } from './draft-details';
 import { changedChip, describeDraft, reasonChips } from './draft-text';
 import type { EditsStore } from './edits-store';
-
-/** In points. The field grows with its text, so that no digit of an amount is ever hidden. */
-const FIELD = { minCharacters: 9, maxCharacters: 15, perCharacter: 9.4, padding: 30 };
 
 interface DraftRowProps {
   draft: Draft;
@@ -43,7 +40,6 @@ export const DraftRow = memo(function DraftRow({
   onWaive,
 }: DraftRowProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const { clientId, clientName: name, proRataCents } = draft;
   const edit = useStore(store, ({ byClient }) => byClient[clientId]);
   const opened = useStore(store, (state) => state.opened[clientId] ?? false);
@@ -61,7 +57,6 @@ export const DraftRow = memo(function DraftRow({
     ...(wasCents === undefined ? [] : [changedChip(wasCents, edited)]),
     ...reasonChips(draft, month, edited.included.length),
   ];
-  const characters = Math.min(Math.max(edited.amountText.length, FIELD.minCharacters), FIELD.maxCharacters);
   const ownDueDate = edited.dueDate !== usualDueDate && edited.dueDate;
   const hasOwnFee = draft.lines.some((line) => line.kind === 'fee' && line.month === month);
   const leftOut = !edited.ticked && draft.amountCents > 0;
@@ -101,10 +96,16 @@ export const DraftRow = memo(function DraftRow({
               )}
             </Text>
           </Touchable>
-          <View
-            className="max-w-full"
-            style={{ width: characters * FIELD.perCharacter * Math.min(fontScale, 2) + FIELD.padding }}
-          >
+          <View className="min-w-[116px] max-w-full">
+            {/* An unseen copy of the text sets the field's width, so that no digit is hidden at any text size. */}
+            <NativeText
+              aria-hidden
+              numberOfLines={1}
+              maxFontSizeMultiplier={2}
+              className="h-0 px-4 font-semibold text-[1rem] opacity-0"
+            >
+              {edited.amountText}
+            </NativeText>
             <MoneyInput
               hideLabel
               label={t('billing.draft.amount', { name })}
