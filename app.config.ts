@@ -63,7 +63,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/with-least-privilege',
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 112, backgroundColor: colors.page.light, dark: { image: './assets/splash.png', backgroundColor: colors.page.dark } },

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { Button } from '@/components/ui/button';
 import { cx } from '@/components/ui/cx';
 import { Icon } from '@/components/ui/icon';
@@ -15,6 +14,7 @@ import { formatMoney } from '@shared/domain/money';
 import { pixCode } from '@shared/domain/pix-code';
 import { formatPixKey } from '@shared/domain/pix-key';
 import { t as translate } from '@shared/i18n';
+import { QRCode } from './qr-code';
 
 const QR_SIZE = 116;
 const PANEL = 'gap-3 rounded-control bg-primary-tint p-3';

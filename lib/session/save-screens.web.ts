@@ -1,5 +1,3 @@
-import { ctx as routes } from 'expo-router/_ctx';
-
 let started = false;
 
 /** Keeps the files that this page has loaded, and drops those of earlier releases. */
@@ -16,12 +14,12 @@ async function saveLoadedFiles(): Promise<void> {
   await Promise.all([...held].map((url) => url !== page && !files.has(url) && cache.delete(url)));
 }
 
-/** On the web each screen is a file that loads on first use, which offline would be too late. */
+/** Saves the web app for offline use, with the QR code's file, which otherwise loads on first use. */
 export async function saveScreens(): Promise<void> {
   if (started) return;
   started = true;
   try {
-    for (const route of routes.keys()) await routes(route);
+    await import('react-native-qrcode-svg');
     // Plain HTTP, other than localhost, has no service workers: there the app works offline until reloaded.
     if ('serviceWorker' in navigator && !__DEV__) {
       await saveLoadedFiles();

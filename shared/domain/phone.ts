@@ -1,4 +1,5 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import parseInternational from 'libphonenumber-js/core';
+import mobileRanges from 'libphonenumber-js/mobile/metadata';
 import { t } from '../i18n';
 import type { Parsed } from './parsed';
 import { stripInvisible } from './text';
@@ -21,7 +22,7 @@ const TRUNK_PREFIX = /^0(?:\d\d)?(?=[1-9]{2}\d{8,9}$)/;
 
 /** A valid mobile number of any country, in E.164. */
 function asMobile(international: string): string | undefined {
-  const number = parsePhoneNumberFromString(international);
+  const number = parseInternational(international, mobileRanges);
   return number?.isValid() ? number.number : undefined;
 }
 
@@ -82,5 +83,5 @@ export function parseMobilePhone(typed: string): Parsed<Phone> {
 export function formatPhone(e164: string): string {
   const brazilian = /^\+55(\d\d)(\d{4,5})(\d{4})$/.exec(e164);
   if (brazilian) return `(${brazilian[1]}) ${brazilian[2]}-${brazilian[3]}`;
-  return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
+  return parseInternational(e164, mobileRanges)?.formatInternational() ?? e164;
 }
