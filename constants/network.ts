@@ -11,7 +11,12 @@ export const FRESH_FOR_MS = 30_000;
  * The most that each stored row of the cache may hold. Android cannot read back a row of 2 MB and has 6 MB
  * in all, browsers about 5 MB, and the outbox needs what is left.
  */
-export const CACHE_ROW_BYTES = { 'saved.agenda': 1_400_000, 'saved.charges': 1_900_000, screens: 700_000 };
+export const CACHE_ROW_BYTES = {
+  'account.me': 20_000,
+  'saved.agenda': 1_400_000,
+  'saved.charges': 1_900_000,
+  screens: 700_000,
+};
 
 export const SAVE_FOR_OFFLINE = {
   /** How long the screens must have been idle. */

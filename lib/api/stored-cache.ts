@@ -9,6 +9,8 @@ import { procedureOf, queryClient, refreshAll } from './query-client';
 /** Raise it when an answer's shape changes: an older cache is then dropped. */
 const CACHE_FORMAT = '1';
 
+const SAVE_INTERVAL_MS = 1_000;
+
 type Row = keyof typeof CACHE_ROW_BYTES;
 const ROWS = Object.keys(CACHE_ROW_BYTES) as Row[];
 const keyOf = (row: Row): string => `cache:${row}`;
@@ -31,6 +33,8 @@ async function keepRow(row: Row, userId: string, closed: AbortSignal): Promise<v
     maxAge: Infinity,
     persister: createAsyncStoragePersister({
       key: keyOf(row),
+      // The account decides which screen the next launch opens, so it is saved at once.
+      throttleTime: row === 'account.me' ? 0 : SAVE_INTERVAL_MS,
       storage: {
         getItem: (key) => AsyncStorage.getItem(key),
         removeItem: (key) => AsyncStorage.removeItem(key),
