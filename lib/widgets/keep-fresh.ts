@@ -7,19 +7,19 @@ import { api, queryClient } from '../api';
 import { KEPT, savedAgenda } from '../api/saved-copies';
 import { reportError } from '../crash-reports';
 import { useOutbox } from '../outbox';
-import { useSessionStore } from '../session';
+import { restoreSession, useSessionStore } from '../session';
 import { currentSnapshot, snapshotSources } from './current-snapshot';
 
-/** Fetches the lists behind the widgets if they are stale. Never rejects. */
-async function fetchSources(): Promise<void> {
+/** Fetches the lists behind the widgets if they changed or are older than `staleTime`. Never rejects. */
+async function fetchSources(staleTime: number): Promise<void> {
   const { status, me } = useSessionStore.getState();
   if (status !== 'signedIn' || !me) return;
   await Promise.all([
     createTRPCQueryUtils({ client: api.trpc, queryClient }).appointments.mine.prefetchInfinite(
       {},
-      { ...KEPT, pages: 1, getNextPageParam: (page) => page.nextCursor },
+      { ...KEPT, staleTime, pages: 2, getNextPageParam: (page) => page.nextCursor },
     ),
-    me.business && queryClient.prefetchQuery(savedAgenda(dayIn(new Date(), me.business.timeZone))),
+    me.business && queryClient.prefetchQuery({ ...savedAgenda(dayIn(new Date(), me.business.timeZone)), staleTime }),
   ]);
 }
 
@@ -50,9 +50,9 @@ export function keepWidgetsFresh(publish: (snapshot: WidgetSnapshot) => Promise<
       .catch(reportError);
   }
 
-  const refresh = (): Promise<void> => fetchSources().then(() => writing);
+  const refresh = (): Promise<void> => restoreSession().then(() => fetchSources(0)).then(() => writing);
   // Leaving the app is when the widgets come into view.
-  const leaving = AppState.addEventListener('change', (state) => state === 'background' && void refresh());
+  const leaving = AppState.addEventListener('change', (state) => state === 'background' && void fetchSources(KEPT.staleTime));
   const stops = [
     useSessionStore.subscribe(update),
     useOutbox.subscribe(update),
