@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { DataProvider } from '@/components/offline/data-provider';
 import { BackgroundServices } from '@/components/shell/background-services';
+import { CrashBoundary } from '@/components/shell/crash-boundary';
 import { OverlayHost } from '@/components/ui/overlay';
 import { useColors } from '@/components/ui/theme';
 import { ToastHost } from '@/components/ui/toast-host';
@@ -27,6 +28,7 @@ export default function RootLayout(): ReactElement | null {
         <ThemeProvider value={theme}>
           <StatusBar style="auto" />
           <Stack
+            screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
             screenOptions={({ route }) => ({
               headerShown: false,
               animation: route.name === '(account)' ? 'default' : 'fade',
