@@ -1,5 +1,5 @@
-import DateTimePicker, { DateTimePickerAndroid, type DateTimePickerEvent } from '@react-native-community/datetimepicker';
-import { useState, type ReactNode } from 'react';
+import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 export interface DatePickerOptions {
@@ -18,31 +18,46 @@ export interface DatePicker {
 // The picker runs in UTC, so that the phone's own zone never shifts a day or a wall time.
 function asDate({ mode, value }: DatePickerOptions): Date {
   if (mode === 'time') return new Date(`2000-01-01T${value ?? '09:00'}:00Z`);
-  return value ? new Date(`${value}T12:00:00Z`) : new Date(Date.now() - new Date().getTimezoneOffset() * 60_000);
+  const today = new Date(Date.now() - new Date().getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+  return new Date(`${value ?? today}T12:00:00Z`);
 }
 
 export function useDatePicker(options: DatePickerOptions): DatePicker {
   const { mode, onPick } = options;
-  const [unfolded, setUnfolded] = useState(false);
-  const picker = {
-    mode,
-    value: asDate(options),
-    timeZoneName: 'UTC',
-    onChange(event: DateTimePickerEvent, date?: Date): void {
+  const [shown, setShown] = useState(false);
+  const ios = Platform.OS === 'ios';
+  const latestOnPick = useRef(onPick);
+  useEffect(() => {
+    latestOnPick.current = onPick;
+  });
+
+  // Android reopens its dialog on the old value whenever this handler or the value changes.
+  const onChange = useCallback(
+    (event: DateTimePickerEvent, date?: Date) => {
+      // iOS reports every turn of a wheel, so its picker stays until the button folds it.
+      if (!ios) setShown(false);
       if (event.type !== 'set' || !date) return;
       const iso = date.toISOString();
-      onPick(mode === 'date' ? iso.slice(0, 10) : iso.slice(11, 16));
+      latestOnPick.current(mode === 'date' ? iso.slice(0, 10) : iso.slice(11, 16));
     },
-  };
+    [ios, mode],
+  );
 
   return {
-    open() {
+    open: () => {
       Keyboard.dismiss();
-      // As a component, Android's dialog would jump back to `value` whenever the form redraws.
-      if (Platform.OS === 'android') DateTimePickerAndroid.open({ ...picker, is24Hour: true });
-      // iOS reports every turn of a wheel, so its picker stays until the button folds it.
-      else setUnfolded(!unfolded);
+      setShown(!shown);
     },
-    element: unfolded && <DateTimePicker {...picker} locale="pt-BR" display={mode === 'date' ? 'inline' : 'spinner'} />,
+    element: shown && (
+      <DateTimePicker
+        mode={mode}
+        value={asDate(options)}
+        timeZoneName="UTC"
+        locale="pt-BR"
+        is24Hour
+        display={ios ? (mode === 'date' ? 'inline' : 'spinner') : 'default'}
+        onChange={onChange}
+      />
+    ),
   };
 }
