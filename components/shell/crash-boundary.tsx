@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { reportError } from '@/lib/crash-reports';
 import { router } from '@/lib/navigation';
+import { rememberIntendedScreen } from '@/lib/session/intended-screen';
 import { t } from '@shared/i18n';
 
 function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
@@ -31,6 +32,8 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
 
   componentDidCatch(error: unknown): void {
     reportError(error);
+    // Or the way back would lead to the linked screen that just threw.
+    rememberIntendedScreen(undefined);
   }
 
   // In a browser the usual cause is a screen's script that did not download, which only a reload asks for again.

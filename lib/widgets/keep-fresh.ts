@@ -19,7 +19,8 @@ async function fetchSources(staleTime: number): Promise<void> {
       {},
       { ...KEPT, staleTime, pages: 2, getNextPageParam: (page) => page.nextCursor },
     ),
-    me.business && queryClient.prefetchQuery({ ...savedAgenda(dayIn(new Date(), me.business.timeZone)), staleTime }),
+    me.business &&
+      queryClient.prefetchQuery({ ...savedAgenda(dayIn(new Date(), me.business.timeZone)), staleTime }),
   ]);
 }
 
@@ -50,9 +51,15 @@ export function keepWidgetsFresh(publish: (snapshot: WidgetSnapshot) => Promise<
       .catch(reportError);
   }
 
-  const refresh = (): Promise<void> => restoreSession().then(() => fetchSources(0)).then(() => writing);
+  const refresh = (): Promise<void> =>
+    restoreSession()
+      .then(() => fetchSources(0))
+      .then(() => writing);
   // Leaving the app is when the widgets come into view.
-  const leaving = AppState.addEventListener('change', (state) => state === 'background' && void fetchSources(KEPT.staleTime));
+  const leaving = AppState.addEventListener(
+    'change',
+    (state) => state === 'background' && void fetchSources(KEPT.staleTime),
+  );
   const stops = [
     useSessionStore.subscribe(update),
     useOutbox.subscribe(update),

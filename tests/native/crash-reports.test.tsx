@@ -8,7 +8,11 @@ const mockBuild = { crashlytics: true, brokenScreen: false };
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
-  const expoConfig = { get extra() { return mockBuild; } };
+  const expoConfig = {
+    get extra() {
+      return mockBuild;
+    },
+  };
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
 jest.mock('@react-native-firebase/crashlytics', () => ({
@@ -47,14 +51,19 @@ test("reports carry the user's id, until sign-out", async () => {
   await renderApp('/today', { as: pro });
   await waitFor(() => expect(setUserId).toHaveBeenCalled());
   await act(signOut);
-  expect(setUserId.mock.calls).toEqual([['instance', pro.user.id], ['instance', '']]);
+  expect(setUserId.mock.calls).toEqual([
+    ['instance', pro.user.id],
+    ['instance', ''],
+  ]);
 });
 
 test('a screen that throws is reported without its message, and offers a way back', async () => {
   stop = startCrashReports();
   mockBuild.brokenScreen = true;
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-  await renderApp('/services', { as: await backend.professional() });
+  const pro = await backend.professional();
+  await pro.api.account.update.mutate({ lastMode: 'pro' });
+  await renderApp('/services', { as: pro });
   await screen.findByText('Algo deu errado nesta tela');
   logged.mockRestore();
 
@@ -70,7 +79,10 @@ test('a screen that throws is reported without its message, and offers a way bac
 test("an uncaught error reaches Crashlytics' handler without its message", () => {
   const handlers = [jest.fn()];
   jest.replaceProperty(globalThis, '__DEV__', false);
-  jest.replaceProperty(globalThis, 'ErrorUtils', { getGlobalHandler: () => handlers.at(-1), setGlobalHandler: (handler) => handlers.push(handler) });
+  jest.replaceProperty(globalThis, 'ErrorUtils', {
+    getGlobalHandler: () => handlers.at(-1),
+    setGlobalHandler: (handler) => handlers.push(handler),
+  });
   stop = startCrashReports();
   handlers.at(-1)(new RangeError('nota:\n    at sigiloso:1:2'), true);
   jest.restoreAllMocks();

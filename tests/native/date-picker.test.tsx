@@ -5,10 +5,26 @@ import { DayInput, TimeInput } from '@/components/ui/typed-inputs';
 import { i18n } from '@shared/i18n';
 
 // Only the native side is replaced: the library's own JavaScript runs.
+jest.unmock('@react-native-community/datetimepicker');
 const mockDialog = { open: jest.fn(), dismiss: jest.fn() };
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({ __esModule: true, get default() { return mockDialog; } }));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({ __esModule: true, get default() { return mockDialog; } }));
-jest.mock('@react-native-community/datetimepicker/src/specs/DateTimePickerNativeComponent', () => ({ __esModule: true, default: 'RNDateTimePicker' }));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  __esModule: true,
+  get default() {
+    return mockDialog;
+  },
+}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({
+  __esModule: true,
+  get default() {
+    return mockDialog;
+  },
+}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/DateTimePickerNativeComponent', () => ({
+  __esModule: true,
+  default: 'RNDateTimePicker',
+}));
 
 /** Opens the picker, picks `instant`, and gives what the native side was opened with. */
 function pick(button, instant, action) {
@@ -36,7 +52,10 @@ function show(Box, value) {
 
 test("the calendar opens on the typed day and writes the picked one, whatever the phone's zone", async () => {
   const onChangeText = show(DayInput, '10/01/2027');
-  expect(pick('Abrir calendário', '2027-02-01T00:00:00Z', 'dateSetAction')).toEqual({ at: '2027-01-10T12:00:00.000Z', timeZoneName: 'UTC' });
+  expect(pick('Abrir calendário', '2027-02-01T00:00:00Z', 'dateSetAction')).toEqual({
+    at: '2027-01-10T12:00:00.000Z',
+    timeZoneName: 'UTC',
+  });
   await waitFor(() => expect(onChangeText).toHaveBeenCalledWith('01/02/2027'));
 });
 

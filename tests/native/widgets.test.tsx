@@ -1,6 +1,7 @@
 import { homeScreen } from '../support/fake-home-screen';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { extractExpoPathFromURL } from 'expo-router/build/fork/extractPathFromURL';
 import { Platform } from 'react-native';
 import { answerWidgetRequests, publishSnapshot } from '@/components/widgets/home-screen';
 import { changeAppointment } from '@/lib/outbox/appointment-commands';
@@ -11,7 +12,11 @@ import { fakeBackend, network, renderApp } from '../support/render-app';
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
-  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: { scheme: 'mescerto', extra: { appGroup: 'group.test' } } } };
+  return {
+    ...actual,
+    __esModule: true,
+    default: { ...actual.default, expoConfig: { scheme: 'mescerto', extra: { appGroup: 'group.test' } } },
+  };
 });
 
 const backend = fakeBackend();
@@ -36,7 +41,15 @@ test('the schedule shows the next three, and past ones drop off with the app clo
   await change(await book('2027-01-07 08:00'), 'cancel');
   for (const day of ['07', '08', '11', '12']) await book(`2027-01-${day} 10:00`);
   await renderApp('/today', { as: pro });
-  await shows('schedule', ['Agenda', 'qui, 07/01, às 10:00', ANA, 'sex, 08/01, às 10:00', ANA, 'seg, 11/01, às 10:00', ANA]);
+  await shows('schedule', [
+    'Agenda',
+    'qui, 07/01, às 10:00',
+    ANA,
+    'sex, 08/01, às 10:00',
+    ANA,
+    'seg, 11/01, às 10:00',
+    ANA,
+  ]);
 
   widgets.stop();
   screen.unmount();
@@ -46,12 +59,17 @@ test('the schedule shows the next three, and past ones drop off with the app clo
     await homeScreen.tick();
     return lines('schedule').filter((line) => line !== ANA);
   };
-  expect(await later('2027-01-08 10:30')).toEqual(['Agenda', 'sex, 08/01, às 10:00', 'seg, 11/01, às 10:00', 'ter, 12/01, às 10:00']);
+  expect(await later('2027-01-08 10:30')).toEqual([
+    'Agenda',
+    'sex, 08/01, às 10:00',
+    'seg, 11/01, às 10:00',
+    'ter, 12/01, às 10:00',
+  ]);
   expect(await later('2027-01-12 11:00')).toEqual(['Agenda', 'Nenhum atendimento nos próximos dias']);
   expect(await later('2027-01-21 00:00')).toEqual(['Agenda', 'Abra o app para atualizar']);
 });
 
-test("a row opens its appointment, and no note leaves the app", async () => {
+test('a row opens its appointment, and no note leaves the app', async () => {
   const { pro, book } = await scheduleFixture(backend);
   const { id } = await book('2027-01-07 10:00');
   await pro.api.appointments.setNote.mutate({ id, note: 'assunto sigiloso' });
@@ -59,7 +77,10 @@ test("a row opens its appointment, and no note leaves the app", async () => {
   await renderApp('/today');
   await shows('schedule', ['Agenda', 'qui, 07/01, às 10:00', ANA]);
 
-  const stored = Platform.OS === 'ios' ? homeScreen.sharedWithExtension().join() : await AsyncStorage.getItem('widget-snapshot');
+  const stored =
+    Platform.OS === 'ios'
+      ? homeScreen.sharedWithExtension().join()
+      : await AsyncStorage.getItem('widget-snapshot');
   expect(stored).toContain(ANA);
   expect(stored).not.toContain('sigiloso');
   const { links } = homeScreen.read('schedule');
@@ -67,7 +88,7 @@ test("a row opens its appointment, and no note leaves the app", async () => {
   if (Platform.OS === 'android') expect(new Set(homeScreen.backgrounds('schedule')).size).toBe(2);
 
   screen.unmount();
-  await renderApp(links[1]);
+  await renderApp(`/${extractExpoPathFromURL([], links[1])}`);
   expect(await screen.findByDisplayValue('assunto sigiloso')).toBeOnTheScreen();
 });
 
@@ -89,7 +110,11 @@ test("a client's widget follows a move in the background, and forgets everything
   await shows('sessions', ['Minhas aulas', 'qui, 07/01, às 10:00', 'Inglês · Estúdio Exemplo']);
   expect(lines('schedule')).toEqual(['Agenda', 'Cadastre seu negócio no app']);
   // The stored cache is what a background start knows the user by.
-  await waitFor(async () => expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).toContain(ana.user.phone));
+  await waitFor(async () =>
+    expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).toContain(
+      ana.user.phone,
+    ),
+  );
 
   screen.unmount();
   forgetMemory();

@@ -30,24 +30,32 @@ export const homeScreen = {
   async tick() {
     if (Platform.OS !== 'android') return;
     const task = registerTask.mock.lastCall[1]();
-    for (const widgetName of Object.values(ANDROID_NAMES)) await task({ widgetAction: 'WIDGET_UPDATE', widgetName, widgetId: 1 });
+    for (const widgetName of Object.values(ANDROID_NAMES))
+      await task({ widgetAction: 'WIDGET_UPDATE', widgetName, widgetId: 1 });
   },
 
   /** A widget's lines and links, top to bottom. For iOS, `panelAt` stands in for the Swift that reads the snapshot. */
   read(kind) {
     if (Platform.OS === 'android') {
       const parts = flatten(drawn.get(ANDROID_NAMES[kind]).light);
-      return { lines: parts.flatMap(({ text }) => text ?? []), links: parts.flatMap(({ clickActionData }) => clickActionData?.uri ?? []) };
+      return {
+        lines: parts.flatMap(({ text }) => text ?? []),
+        links: parts.flatMap(({ clickActionData }) => clickActionData?.uri ?? []),
+      };
     }
     const panel = JSON.parse(reloaded)[kind];
     const { rows, message } = panelAt(panel, new Date());
     return {
-      lines: [panel.title, ...(rows.length > 0 ? rows.flatMap(({ when, title }) => [when, title]) : [message])],
+      lines: [
+        panel.title,
+        ...(rows.length > 0 ? rows.flatMap(({ when, title }) => [when, title]) : [message]),
+      ],
       links: [panel.url, ...rows.map(({ url }) => url)],
     };
   },
 
-  backgrounds: (kind) => Object.values(drawn.get(ANDROID_NAMES[kind])).map(({ props }) => props.backgroundColor),
+  backgrounds: (kind) =>
+    Object.values(drawn.get(ANDROID_NAMES[kind])).map(({ props }) => props.backgroundColor),
   sharedWithExtension: () => [...defaults.values()],
 
   clear() {
