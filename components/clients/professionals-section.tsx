@@ -31,7 +31,7 @@ export function ProfessionalsSection(): ReactElement | null {
         <ListRow
           key={each.clientId}
           title={each.businessName}
-          subtitle={`${each.professionalName} · ${formatPhone(each.professionalPhone)}\n${t('clients.professionals.knownAs', { name: each.clientName })}`}
+          subtitle={`${each.professionalName}\n${formatPhone(each.professionalPhone)}\n${t('clients.professionals.knownAs', { name: each.clientName })}`}
           trailing={
             <Button
               small

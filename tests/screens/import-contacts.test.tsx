@@ -56,7 +56,8 @@ test('of 4,000 contacts, those without a phone are left out, clients are marked,
     data: [
       ...crowd,
       { name: 'Aaron Sem Telefone' },
-      contact(undefined, '21 99999-0000'),
+      // What each platform's module gives for a contact with no name.
+      contact(Platform.OS === 'ios' ? undefined : 'null null', '21 99999-0000'),
       contact('Ana Lima', '(11) 98765-4321'),
       contact('Bia Souza', '(11) 91111-1111', '(11) 92222-2222'),
       contact('Caio Prado', '(31) 8876-5432'),
@@ -69,14 +70,17 @@ test('of 4,000 contacts, those without a phone are left out, clients are marked,
 
   await screen.findByText('(11) 98765-4321 · já adicionado');
   expect(screen.queryByText('Aaron Sem Telefone')).toBeNull();
-  await press(/Caio Prado.*98876-5432 · nono dígito incluído/, 'checkbox');
+  await press('(31) 98876-5432 · nono dígito incluído', 'checkbox');
   await press(/Bia Souza/, 'checkbox');
   if (Platform.OS === 'ios') act(() => sheet.mock.lastCall[1](1));
   else await press('(11) 92222-2222');
-  await press('Importar 2 contatos');
+  fireEvent.changeText(screen.getByLabelText('Buscar por nome ou telefone'), '99999-0000');
+  await press('(21) 99999-0000', 'checkbox');
+  await press('Importar 3 contatos');
 
   await waitFor(async () =>
-    expect(await clientsOf(pro)).toEqual([
+    expect((await clientsOf(pro)).sort()).toEqual([
+      ['(21) 99999-0000', '+5521999990000'],
       ['Ana Lima', '+5511987654321'],
       ['Bia Souza', '+5511922222222'],
       ['Caio Prado', '+5531988765432'],

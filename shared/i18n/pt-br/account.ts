@@ -2,7 +2,7 @@ export const account = {
   businessExists: 'Você já tem um negócio cadastrado.',
   noSmsGateway: 'Este servidor não está configurado para enviar SMS.',
   sections: { business: 'Meu negócio', account: 'Conta' },
-  profile: { title: 'Perfil', phone: 'Você entra com o número {{phone}}.' },
+  profile: { title: 'Perfil', phone: 'Você entra com o número\n{{phone}}' },
   details: {
     title: 'Dados do negócio',
     zoneHint:
