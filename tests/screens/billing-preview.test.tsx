@@ -6,7 +6,6 @@ import { changeAppointment } from '@/lib/outbox/appointment-commands';
 import { fakeBackend, network, renderApp, renderScreen } from '../support/render-app';
 
 // Android's picker looks for its native module as soon as it is imported.
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 // A row describes its draft each time that it is drawn.
 jest.mock('@/components/billing/preview/draft-text', () => {
