@@ -5,8 +5,6 @@ import { createEditsStore } from '@/components/billing/preview/edits-store';
 import { changeAppointment } from '@/lib/outbox/appointment-commands';
 import { fakeBackend, network, renderApp, renderScreen } from '../support/render-app';
 
-// Android's picker looks for its native module as soon as it is imported.
-
 // A row describes its draft each time that it is drawn.
 jest.mock('@/components/billing/preview/draft-text', () => {
   const actual = jest.requireActual('@/components/billing/preview/draft-text');
