@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream/promises';
+import type { ReadableStream } from 'node:stream/web';
 import { makeZip } from 'client-zip';
 import { Router } from 'express';
 import { dayIn, DEFAULT_TIME_ZONE } from '@shared/domain/zone';
@@ -15,8 +16,9 @@ export function accountRoutes(runtime: Runtime): Router {
       const business = await findOwnBusiness(caller);
       const today = dayIn(caller.now, business?.timeZone ?? DEFAULT_TIME_ZONE);
       response.attachment(`mes-certo-${today}.zip`).set('Cache-Control', 'no-store');
+      const zip = makeZip(exportedFiles(caller, business)) as ReadableStream;
       // A failure midway cuts the connection, so a partial file never passes for a whole one.
-      await pipeline(makeZip(exportedFiles(caller, business)), response).catch((error: unknown) =>
+      await pipeline(zip, response).catch((error: unknown) =>
         runtime.log.warn({ err: error }, 'Export interrupted'),
       );
     })

@@ -3,7 +3,7 @@ import { describeInBrowser, press, see, untilReadyForOffline } from '../support/
 import { scheduleFixture } from '../support/schedule';
 
 describeInBrowser('offline', (world) => {
-  test('12. offline, a confirmation shows with a pending icon and syncs after reconnecting', async () => {
+  test('check 12: offline, a confirmation shows with a pending icon and syncs after reconnecting', async () => {
     const { pro, book, agenda } = await scheduleFixture(world);
     await book('2027-01-06 10:00');
     const page = await world.open('/today', { as: pro });

@@ -9,7 +9,7 @@ const BANNER = 'Sem conexão. Mostrando dados salvos.';
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const pendingMarks = () => screen.queryAllByLabelText('Aguardando envio');
 
-test('12. in airplane mode a confirmation is pending, across a restart and a week, and then syncs', async () => {
+test('check 12: in airplane mode a confirmation is pending, across a restart and a week, and then syncs', async () => {
   const { pro, book, agenda } = await scheduleFixture(backend);
   const today = await book('2027-01-06 10:00');
   await book('2027-01-13 15:00');
