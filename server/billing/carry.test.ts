@@ -1,6 +1,14 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { refusal } from '@/tests/support/api-user';
-import { amountsOf, billMonth, changeSessions, draftOf, enroll, enrollPerSession, issueCharge } from '@/tests/support/billing';
+import {
+  amountsOf,
+  billMonth,
+  changeSessions,
+  draftOf,
+  enroll,
+  enrollPerSession,
+  issueCharge,
+} from '@/tests/support/billing';
 import { startTestServer } from '@/tests/support/server';
 
 let server;
@@ -45,7 +53,9 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
     const { client, sessions } = await enrollPerSession(pro);
     await changeSessions(pro, sessions.slice(0, 2), 'done');
     expect(await linesIn(client, '2027-02')).toEqual([]);
-    expect((await pro.api.charges.preview.query({ month: '2027-02' })).neverBilledMonths).toEqual(['2027-01']);
+    expect((await pro.api.charges.preview.query({ month: '2027-02' })).neverBilledMonths).toEqual([
+      '2027-01',
+    ]);
   });
 
   test('a session cancelled after billing is credited, and the credit waits for a draft above zero', async () => {
@@ -66,7 +76,9 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
     const [charge] = await billMonth(pro, '2027-01');
     await changeSessions(pro, sessions.slice(0, 1), 'cancel');
     const waiveLineIds = [(await detailOf(charge)).lines[0].id];
-    expect(await pro.api.charges.edit.mutate({ id: charge.id, waiveLineIds })).toMatchObject({ amountCents: 18_000 });
+    expect(await pro.api.charges.edit.mutate({ id: charge.id, waiveLineIds })).toMatchObject({
+      amountCents: 18_000,
+    });
     expect(await linesIn(client, '2027-02')).toEqual([]);
   });
 
@@ -77,7 +89,9 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
     await changeSessions(pro, sessions.slice(0, 1), 'cancel');
     await billMonth(pro, '2027-02');
     const waiveLineIds = [(await detailOf(january)).lines[0].id];
-    expect(await refusal(pro.api.charges.edit.mutate({ id: january.id, waiveLineIds }))).toMatchObject({ reason: 'alreadyCredited' });
+    expect(await refusal(pro.api.charges.edit.mutate({ id: january.id, waiveLineIds }))).toMatchObject({
+      reason: 'alreadyCredited',
+    });
   });
 
   test('a billed session that moves to another month is paid for once', async () => {
@@ -93,27 +107,48 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
   test('a raise from April leaves March at the old price, even when billed on 2 April', async () => {
     server.setTime('2027-03-01T12:00:00Z');
     const monthly = await enroll(pro, { startDate: '2027-03-01' });
-    const perSession = await enrollPerSession(pro, { startDate: '2027-03-01', slots: [{ weekday: 2, time: '11:00' }] });
+    const perSession = await enrollPerSession(pro, {
+      startDate: '2027-03-01',
+      slots: [{ weekday: 2, time: '11:00' }],
+    });
     await changeSessions(pro, [perSession.sessions[0], perSession.sessions[5]], 'confirm');
-    await pro.api.enrollments.update.mutate({ id: monthly.enrollment.id, fromMonth: '2027-04', amountCents: 35_000 });
-    await pro.api.enrollments.update.mutate({ id: perSession.enrollment.id, fromMonth: '2027-04', amountCents: 20_000 });
+    await pro.api.enrollments.update.mutate({
+      id: monthly.enrollment.id,
+      fromMonth: '2027-04',
+      amountCents: 35_000,
+    });
+    await pro.api.enrollments.update.mutate({
+      id: perSession.enrollment.id,
+      fromMonth: '2027-04',
+      amountCents: 20_000,
+    });
     server.setTime('2027-04-02T12:00:00Z');
     const billed = async (month) => (await billMonth(pro, month)).map((charge) => charge.amountCents).sort();
-    expect([await billed('2027-03'), await billed('2027-04')]).toEqual([[18_000, 30_000], [20_000, 35_000]]);
+    expect([await billed('2027-03'), await billed('2027-04')]).toEqual([
+      [18_000, 30_000],
+      [20_000, 35_000],
+    ]);
   });
 
   test('a month whose fee is billed cannot also be billed by the session', async () => {
     const { enrollment } = await enroll(pro);
     await billMonth(pro, '2027-01');
     const change = { id: enrollment.id, fromMonth: '2027-01', billingType: 'perSession', amountCents: 9_000 };
-    expect(await refusal(pro.api.enrollments.update.mutate(change))).toMatchObject({ reason: 'feeAlreadyBilled' });
+    expect(await refusal(pro.api.enrollments.update.mutate(change))).toMatchObject({
+      reason: 'feeAlreadyBilled',
+    });
   });
 
   test('a fee missing from a charge carries, also after its enrollment has ended', async () => {
     const { clientId } = await issueCharge(pro);
     await pro.api.enrollments.create.mutate({
-      clientId, serviceId: pro.service.id, slots: [{ weekday: 4, time: '09:00' }],
-      startDate: '2027-01-01', endDate: '2027-01-31', billingType: 'monthly', amountCents: 12_000,
+      clientId,
+      serviceId: pro.service.id,
+      slots: [{ weekday: 4, time: '09:00' }],
+      startDate: '2027-01-01',
+      endDate: '2027-01-31',
+      billingType: 'monthly',
+      amountCents: 12_000,
     });
     expect(await linesIn({ id: clientId }, '2027-02')).toEqual([12_000]);
   });
@@ -132,14 +167,79 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
     server.setTime('2027-02-20T12:00:00Z');
     await billMonth(pro, '2027-02');
     const { client } = await enroll(pro, { name: 'Bia', startDate: '2025-03-01' });
-    expect((await draftOf(pro, client, '2027-03')).lines.map((line) => line.month)).toEqual(['2027-02', '2027-03']);
+    expect((await draftOf(pro, client, '2027-03')).lines.map((line) => line.month)).toEqual([
+      '2027-02',
+      '2027-03',
+    ]);
   });
+
+  test('a client who began late in a billed month and was entered in the next still owes it', async () => {
+    await enroll(pro);
+    await billMonth(pro, '2027-01');
+    server.setTime('2027-02-01T12:00:00Z');
+    const { client } = await enroll(pro, { name: 'Bia', startDate: '2027-01-25' });
+    expect((await draftOf(pro, client, '2027-02')).lines.map((line) => line.month)).toEqual([
+      '2027-01',
+      '2027-02',
+    ]);
+  });
+
+  test('resuming an ended enrollment does not bill the months of the break', async () => {
+    await enroll(pro);
+    const { client, enrollment } = await enroll(pro, { name: 'Bia' });
+    await billMonth(pro, '2027-01');
+    await billMonth(pro, '2027-03');
+    await pro.api.enrollments.end.mutate({ id: enrollment.id });
+    await billMonth(pro, '2027-02');
+    await billMonth(pro, '2027-04');
+    server.setTime('2027-05-03T12:00:00Z');
+    await pro.api.enrollments.update.mutate({ id: enrollment.id, endDate: null });
+    expect((await draftOf(pro, client, '2027-05')).lines.map((line) => line.month)).toEqual(['2027-05']);
+    expect(await linesIn(client, '2027-04')).toEqual([30_000]);
+  });
+
+  test('correcting an end date to a later day in the past carries the fee that it adds', async () => {
+    await enroll(pro);
+    const { client, enrollment } = await enroll(pro, { name: 'Bia', endDate: '2027-01-31' });
+    await billMonth(pro, '2027-01');
+    await billMonth(pro, '2027-02');
+    server.setTime('2027-03-02T12:00:00Z');
+    await pro.api.enrollments.update.mutate({ id: enrollment.id, endDate: '2027-02-28' });
+    expect(await linesIn(client, '2027-03')).toEqual([30_000]);
+  });
+
+  test('a billed session is credited after it moves back into a month that was never billed', async () => {
+    const { client, sessions } = await enrollPerSession(pro, { startDate: '2027-02-01' });
+    await changeSessions(pro, sessions.slice(0, 1), 'confirm');
+    await billMonth(pro, '2027-02');
+    await pro.api.appointments.reschedule.mutate({ id: sessions[0].id, start: '2027-01-29T15:00:00Z' });
+    await changeSessions(pro, sessions.slice(0, 1), 'cancel');
+    expect(await linesIn(client, '2027-03')).toEqual([-18_000]);
+    expect((await pro.api.charges.preview.query({ month: '2027-03' })).neverBilledMonths).toEqual([]);
+  });
+
+  test.each(['2027-04-01T00:30Z', '2027-03-31T21:30-03:00', '2027-04-01T00:30:00.000Z'])(
+    'a session at %s belongs to March',
+    async (start) => {
+      const { client } = await enrollPerSession(pro);
+      const extra = await pro.api.appointments.create.mutate({
+        clientId: client.id,
+        serviceId: pro.service.id,
+        start,
+      });
+      await changeSessions(pro, [extra], 'done');
+      expect([await linesIn(client, '2027-03'), await linesIn(client, '2027-04')]).toEqual([[18_000], []]);
+    },
+  );
 
   test('voiding frees the month and its lines, unless they are waived', async () => {
     const { client } = await enroll(pro);
     const [first] = await billMonth(pro, '2027-01');
     await pro.api.charges.void.mutate({ id: first.id, reason: 'Valor errado' });
-    expect([await linesIn(client, '2027-01'), await linesIn(client, '2027-02')]).toEqual([[30_000], [30_000, 30_000]]);
+    expect([await linesIn(client, '2027-01'), await linesIn(client, '2027-02')]).toEqual([
+      [30_000],
+      [30_000, 30_000],
+    ]);
     const [second] = await billMonth(pro, '2027-01');
     await pro.api.charges.void.mutate({ id: second.id, reason: 'Férias', waiveLines: true });
     expect([await linesIn(client, '2027-01'), await linesIn(client, '2027-02')]).toEqual([[], [30_000]]);
@@ -151,7 +251,9 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
     await billMonth(pro, '2027-01');
     await changeSessions(pro, sessions.slice(0, 1), 'cancel');
     const keys = (await draftOf(pro, client, '2027-02')).lines.map((line) => line.key);
-    expect(await pro.api.charges.waive.mutate({ clientId: client.id, month: '2027-02', keys })).toMatchObject({ lines: [] });
+    expect(await pro.api.charges.waive.mutate({ clientId: client.id, month: '2027-02', keys })).toMatchObject(
+      { lines: [] },
+    );
     expect(await linesIn(client, '2027-03')).toEqual([]);
   });
 
@@ -161,17 +263,25 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
     const { unconfirmed } = await pro.api.charges.preview.query({ month: '2027-01' });
     expect(unconfirmed).toHaveLength(3);
     await changeSessions(pro, sessions.slice(0, 1), 'cancel');
-    expect(await pro.api.charges.settleSessions.mutate({ ids: unconfirmed.map(({ id }) => id) })).toEqual({ doneCount: 2 });
+    expect(await pro.api.charges.settleSessions.mutate({ ids: unconfirmed.map(({ id }) => id) })).toEqual({
+      doneCount: 2,
+    });
     expect(await linesIn(client, '2027-01')).toEqual([18_000, 18_000]);
   });
 
   test('a session with no enrollment is offered unticked at the service’s price', async () => {
     const { client } = await enroll(pro);
-    const extra = await pro.api.appointments.create.mutate({ clientId: client.id, serviceId: pro.service.id, start: '2027-01-07T15:00:00Z' });
+    const extra = await pro.api.appointments.create.mutate({
+      clientId: client.id,
+      serviceId: pro.service.id,
+      start: '2027-01-07T15:00:00Z',
+    });
     await changeSessions(pro, [extra], 'done');
     const draft = await draftOf(pro, client, '2027-01');
     expect(draft).toMatchObject({ amountCents: 30_000, offers: [{ amountCents: 9_000 }] });
-    const created = await billMonth(pro, '2027-01', [{ clientId: client.id, include: [draft.offers[0].key] }]);
+    const created = await billMonth(pro, '2027-01', [
+      { clientId: client.id, include: [draft.offers[0].key] },
+    ]);
     expect(created).toMatchObject([{ amountCents: 39_000 }]);
     expect(await draftOf(pro, client, '2027-02')).toMatchObject({ offers: [] });
   });

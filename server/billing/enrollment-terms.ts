@@ -1,21 +1,42 @@
 import { and, eq, gte } from 'drizzle-orm';
 import { appointments, enrollments, feeLedgers, type Enrollment } from '@/drizzle/schema';
+import { addMonths, monthOf } from '@shared/domain/calendar';
 import { formatMonth } from '@shared/domain/date-format';
-import { sessionPrice, withTerms, type Terms } from '@shared/domain/enrollment';
+import { coversMonth, sessionPrice, withTerms, type Terms } from '@shared/domain/enrollment';
 import { monthSpan } from '@shared/domain/zone';
 import { t } from '@shared/i18n';
 import type { BusinessWrite } from '../business-write';
 import { only } from '../db/rows';
 import { conflict } from '../errors';
+import { setFeeOutcomes } from './settlement';
+
+async function feeOutcomesOf({ tx }: BusinessWrite, enrollmentId: string) {
+  const [ledger] = await tx.select().from(feeLedgers).where(eq(feeLedgers.enrollmentId, enrollmentId));
+  return ledger?.outcomes ?? {};
+}
+
+/** For an ended enrollment that resumes: its dates now span the break, whose fees must not carry. */
+export async function skipFeesOfBreak(write: BusinessWrite, ended: Enrollment): Promise<void> {
+  const outcomes = await feeOutcomesOf(write, ended.id);
+  const fees = [];
+  for (
+    let month = monthOf(ended.endDate ?? write.today);
+    month < monthOf(write.today);
+    month = addMonths(month, 1)
+  ) {
+    if (coversMonth(ended, month) || outcomes[month]) continue;
+    fees.push({ kind: 'fee' as const, month, enrollmentId: ended.id, appointmentId: null });
+  }
+  await setFeeOutcomes(write.tx, fees, 'skipped');
+}
 
 /** Pricing the sessions of a month whose fee is already on a charge would bill that month twice. */
 async function assertNoFeeBilledSince(
-  { tx }: BusinessWrite,
+  write: BusinessWrite,
   enrollmentId: string,
   fromMonth: string,
 ): Promise<void> {
-  const [ledger] = await tx.select().from(feeLedgers).where(eq(feeLedgers.enrollmentId, enrollmentId));
-  const latest = Object.entries(ledger?.outcomes ?? {})
+  const latest = Object.entries(await feeOutcomesOf(write, enrollmentId))
     .flatMap(([month, outcome]) => (outcome === 'billed' && month >= fromMonth ? month : []))
     .sort()
     .at(-1);

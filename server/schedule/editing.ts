@@ -4,7 +4,7 @@ import { clients, enrollments, services, type Enrollment } from '@/drizzle/schem
 import { monthOf, type Day } from '@shared/domain/calendar';
 import { termsIn, type TermsHistory } from '@shared/domain/enrollment';
 import type { EnrollmentUpdate } from '@shared/schemas/schedule';
-import { changeTerms } from '../billing/enrollment-terms';
+import { changeTerms, skipFeesOfBreak } from '../billing/enrollment-terms';
 import type { BusinessWrite } from '../business-write';
 import { getClient, getService } from '../clients/lookup';
 import { only } from '../db/rows';
@@ -53,6 +53,7 @@ export async function editEnrollment(
   if (startDate !== before.startDate || endDate !== before.endDate) requireOrdered(plan);
   // A later end date, or none, resumes an enrollment that was ended.
   const active = endDate === before.endDate ? before.active : runsOn(today, plan);
+  if (active && !before.active) await skipFeesOfBreak(write, before);
   const client = active
     ? await getBookableClient(write, before.clientId)
     : await getClient(tx, business.id, before.clientId);

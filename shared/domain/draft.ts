@@ -1,4 +1,4 @@
-import { addMonths, type Day, type Month } from './calendar';
+import { addMonths, monthOf, type Day, type Month } from './calendar';
 import {
   feeIn,
   feeLine,
@@ -72,7 +72,7 @@ function earlierMonths({ firstMonth, month }: BillingPeriod): Month[] {
 
 /** Builds one month's drafts, a client at a time. */
 export function draftBuilder(period: BillingPeriod) {
-  const { month, bulkMonths } = period;
+  const { month, bulkMonths, firstMonth } = period;
   const earlier = earlierMonths(period);
 
   const missingFeeMonths = (enrollment: LedgeredEnrollment): Month[] =>
@@ -80,13 +80,15 @@ export function draftBuilder(period: BillingPeriod) {
 
   function feeCarries({ charged }: ClientAccount, enrollment: LedgeredEnrollment, past: Month): boolean {
     if (charged[past] === 'live') return true;
-    // A start date typed in retrospect must not bill the months before the client was in the app.
-    return bulkMonths.has(past) && (past >= enrollment.enteredMonth || charged[past] === 'voided');
+    // A start date from before the app tells how long they have been a client, not what they owe.
+    const owedSince = monthOf(enrollment.startDate) < firstMonth ? enrollment.enteredMonth : firstMonth;
+    return bulkMonths.has(past) && (past >= owedSince || charged[past] === 'voided');
   }
 
   function includesSession({ charged }: ClientAccount, session: BillableSession): boolean {
     const own = monthOfSession(session);
-    return own === month || (own < month && (bulkMonths.has(own) || charged[own] === 'live'));
+    const carries = session.billedMonth !== null || bulkMonths.has(own) || charged[own] === 'live';
+    return own === month || (own < month && carries);
   }
 
   const isOffer = (session: BillableSession): boolean => !session.enrollmentId && session.billedCents === 0;
@@ -123,7 +125,7 @@ export function draftBuilder(period: BillingPeriod) {
 
     /** The earlier months that hold something of the client's that will not carry, as nobody billed them. */
     neverBilledMonths(account: ClientAccount): Month[] {
-      const sessions = account.sessions.filter((session) => !isOffer(session));
+      const sessions = account.sessions.filter((session) => !isOffer(session) && !session.billedMonth);
       return this.openMonths({ ...account, sessions }).filter(
         (past) => !bulkMonths.has(past) && account.charged[past] !== 'live',
       );

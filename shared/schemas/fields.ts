@@ -49,9 +49,15 @@ export const wallTime = parsedBy(parseWallTime);
 export const weekday = wholeNumber([0, 6]);
 export const timeZone = z.string().max(64).refine(isTimeZone, t('input.timeZone'));
 
-export const instant = z.iso
-  .datetime({ offset: true, error: t('input.instant') })
-  .startsWith('20', t('input.instant'))
+// ISO 8601 lets the seconds be left out, which zod takes as a format of its own.
+export const instant = z
+  .union(
+    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })],
+    {
+      error: t('input.instant'),
+    },
+  )
+  .refine((iso) => iso.startsWith('20'), t('input.instant'))
   .transform((iso) => new Date(iso));
 
 export const cents = z
