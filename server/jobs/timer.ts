@@ -1,17 +1,22 @@
-import { Cron } from 'croner';
 import type { Runtime } from '../runtime';
 import { runDueJobs, type Jobs } from './due-jobs';
 
-const EVERY_FIVE_MINUTES = '*/5 * * * *';
+export const JOB_INTERVAL_MS = 5 * 60_000;
 
-/** Runs the jobs every few minutes, one round at a time. The answer stops them and waits for the round. */
+/**
+ * Runs the jobs every few minutes, one round at a time. The answer stops them and waits for the round.
+ * An interval, not a time of day, so that a clock that is set back does not hold them up.
+ */
 export function repeatJobs(runtime: Runtime, jobs: Jobs): () => Promise<void> {
-  let round = Promise.resolve();
-  const timer = new Cron(EVERY_FIVE_MINUTES, { protect: true }, () => (round = runDueJobs(runtime, jobs)));
+  let round: Promise<void> | undefined;
+  function startRound(): void {
+    round ??= runDueJobs(runtime, jobs).finally(() => (round = undefined));
+  }
+  const timer = setInterval(startRound, JOB_INTERVAL_MS);
   // At once too, so that a server that is only ever up for minutes still gets its upkeep and backup.
-  void timer.trigger();
-  return () => {
-    timer.stop();
-    return round;
+  startRound();
+  return async () => {
+    clearInterval(timer);
+    await round;
   };
 }
