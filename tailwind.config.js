@@ -9,7 +9,13 @@ const variables = (scheme) =>
   Object.fromEntries(Object.entries(colors).map(([name, swatch]) => [`--color-${name}`, swatch[scheme]]));
 
 const rem = (pixels) => `${pixels / 16}rem`;
-const type = (size, lineHeight) => [rem(size), rem(lineHeight)];
+// Large type stops growing here. Phones have no min(), so there the Text component sets the same ceiling.
+const LARGEST_TYPE = 32;
+const forWeb = (process.env.NATIVEWIND_OS ?? 'web') === 'web';
+const type = (size, lineHeight) =>
+  [size, lineHeight].map((pixels) =>
+    forWeb ? `min(${rem(pixels)}, ${Math.round((pixels * LARGEST_TYPE) / size)}px)` : rem(pixels),
+  );
 const inter = (face) => [`Inter-${face}`, 'system-ui', 'sans-serif'];
 
 /** @type {import('tailwindcss').Config} */
@@ -21,7 +27,10 @@ module.exports = {
   theme: {
     colors: { ...mapValues(colors, (_, name) => `var(--color-${name})`), ...fixedColors },
     // Text grows with the reader's setting and spacing does not, in browsers as on phones.
-    spacing: { ...mapValues(defaultTheme.spacing, (size) => size.replace(/.*rem/, (r) => `${parseFloat(r) * 16}px`)), gutter: '18px' },
+    spacing: {
+      ...mapValues(defaultTheme.spacing, (size) => size.replace(/.*rem/, (r) => `${parseFloat(r) * 16}px`)),
+      gutter: '18px',
+    },
     fontFamily: {
       normal: inter('Regular'),
       semibold: inter('SemiBold'),

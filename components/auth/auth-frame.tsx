@@ -27,7 +27,7 @@ export function AuthFrame({ title, children }: { title: string; children: ReactN
             <View className="mb-2 h-24 w-24 items-center justify-center rounded-[26px] border border-glass bg-glass">
               <Icon name="checkmark-done" size={52} color={fixedColors.lime} />
             </View>
-            <PlainText className="text-center font-extrabold text-4xl text-white">
+            <PlainText maxFontSizeMultiplier={1} className="text-center font-extrabold text-4xl text-white">
               {t('common.appName')}
             </PlainText>
             <PlainText className="text-center font-normal text-base text-white">

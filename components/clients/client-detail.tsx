@@ -24,6 +24,7 @@ function Summary({ name, phone, dueDay, note, linkedUserId }: Client): ReactElem
   return (
     <Card flush>
       <ListRow
+        wholeTitle
         bare
         leading={<Avatar name={name} />}
         title={name}

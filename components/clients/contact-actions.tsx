@@ -12,7 +12,7 @@ export function ContactActions({ phone }: { phone: string }): ReactElement {
     <Button
       small
       variant="tinted"
-      className="grow basis-28"
+      className="grow basis-[7rem]"
       icon={icon}
       label={label}
       onPress={() => Linking.openURL(url).catch(() => toast.error(t('clients.page.cannotOpen')))}

@@ -41,8 +41,8 @@ export function MessageCard({ message, isNew, timeZone, onPress }: MessageCardPr
     <Card onPress={onPress} className="flex-row gap-2.5">
       <Icon name={icon} tone={tone} />
       <View className="flex-1 gap-1">
-        <View className="flex-row items-start gap-2">
-          <Text variant="row" className="flex-1">
+        <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
+          <Text variant="row" className="shrink grow basis-[7rem]">
             {message.title}
           </Text>
           {isNew && <StatusChip label={t('messages.inbox.isNew')} icon="ellipse" tone="primary" />}

@@ -43,7 +43,7 @@ function Actions({ appointment }: { appointment: AgendaItem }): ReactElement {
       <View className="flex-row flex-wrap gap-2">
         {statusAllows(status, 'reschedule') && (
           <Button
-            className="grow basis-32"
+            className="grow basis-[8rem]"
             variant="secondary"
             icon="swap-horizontal"
             label={t('schedule.actions.reschedule')}
@@ -52,7 +52,7 @@ function Actions({ appointment }: { appointment: AgendaItem }): ReactElement {
         )}
         {statusAllows(status, 'cancel') && (
           <Button
-            className="grow basis-32"
+            className="grow basis-[8rem]"
             variant="danger"
             icon="close"
             label={t('schedule.actions.cancel')}

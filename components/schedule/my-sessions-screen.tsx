@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProfessionalsSection } from '@/components/clients/professionals-section';
 import { TabScreen } from '@/components/shell/tab-screen';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { SectionLabel } from '@/components/ui/section-label';
-import { useMe } from '@/hooks/use-session';
+import { useMe, useSession } from '@/hooks/use-session';
 import { useNow } from '@/hooks/use-today';
 import { useMySessions, type MySession } from '@/hooks/use-upcoming';
+import { router } from '@/lib/navigation';
 import { daysBetween } from '@shared/domain/calendar';
 import { formatDayLong, formatDayRelative } from '@shared/domain/date-format';
 import { formatPhone } from '@shared/domain/phone';
@@ -24,6 +26,7 @@ function dayHeading({ start, timeZone }: MySession, now: Date): string {
 export function MySessionsScreen(): ReactElement {
   const { t } = useTranslation();
   const { user } = useMe();
+  const { hasBusiness } = useSession();
   const now = useNow();
   const { query, items } = useMySessions();
   // A cached list may be days old.
@@ -55,7 +58,15 @@ export function MySessionsScreen(): ReactElement {
             icon="calendar-clear-outline"
             title={t('schedule.mine.empty')}
             detail={t('schedule.mine.emptyHint', { phone: formatPhone(user.phone) })}
-          />
+          >
+            {!hasBusiness && (
+              <Button
+                variant="ghost"
+                label={t('schedule.mine.professional')}
+                onPress={() => router.push('/business-setup')}
+              />
+            )}
+          </EmptyState>
         }
       />
     </TabScreen>

@@ -23,7 +23,7 @@ export function StackScreen({ title, actions, backTo, modal, ...screen }: StackS
       {...screen}
       column={modal ? FORM_COLUMN : COLUMN}
       header={
-        <View className="flex-row items-center gap-1 pb-2 pt-3">
+        <View className="flex-row flex-wrap items-center gap-x-1 pb-2 pt-3">
           <IconButton
             icon={modal ? 'close' : 'chevron-back'}
             variant="plain"
@@ -31,10 +31,15 @@ export function StackScreen({ title, actions, backTo, modal, ...screen }: StackS
             onPress={() => goBack(backTo)}
             className="-ml-3"
           />
-          <Text role="heading" variant="heading" numberOfLines={2} className="min-w-0 flex-1">
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            className="min-w-0 shrink grow basis-[5rem]"
+          >
             {title}
           </Text>
-          <View className="flex-row items-center gap-2">{actions}</View>
+          {actions ? <View className="ml-auto flex-row items-center gap-2">{actions}</View> : null}
         </View>
       }
     />

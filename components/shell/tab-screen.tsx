@@ -28,7 +28,7 @@ export function TabScreen({ title, subtitle, actions, ...screen }: TabScreenProp
               </Text>
               {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
             </View>
-            <View className="flex-row items-center gap-2">{actions}</View>
+            <View className="ml-auto flex-row items-center gap-2">{actions}</View>
           </View>
         </View>
       }

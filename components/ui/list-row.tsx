@@ -6,9 +6,13 @@ import { Text } from './text';
 import type { Tone } from './theme';
 import { Touchable } from './touchable';
 
-export interface ListRowProps
-  extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'onLongPress' | 'disabled'> {
+export interface ListRowProps extends Pick<
+  PressableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'onLongPress' | 'disabled'
+> {
   title: string;
+  /** For the one place where a long name must be read whole. */
+  wholeTitle?: boolean;
   subtitle?: string;
   tone?: Tone;
   icon?: IconName;
@@ -25,6 +29,7 @@ export interface ListRowProps
 
 export function ListRow({
   title,
+  wholeTitle,
   subtitle,
   tone,
   icon,
@@ -48,12 +53,12 @@ export function ListRow({
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="shrink grow basis-[6rem] gap-0.5">
-          <Text variant="row" tone={tone} numberOfLines={2}>
+          <Text variant="row" tone={tone} numberOfLines={wholeTitle ? undefined : 2}>
             {title}
           </Text>
           {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
         </View>
-        {trailing ? <View className="max-w-full items-end gap-1">{trailing}</View> : null}
+        {trailing ? <View className="ml-auto max-w-full items-end gap-1">{trailing}</View> : null}
       </View>
       {chevron && <Icon name="chevron-forward" size={16} tone="muted" />}
     </>

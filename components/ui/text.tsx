@@ -23,6 +23,14 @@ const VARIANTS = {
   hero: ['text-3xl', 'extrabold'],
 } satisfies Record<string, [string, Weight]>;
 
+/** Large type stops near 32 points, where an amount or a long word still fits a narrow phone. */
+const MAX_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
+  title: 1.35,
+  heading: 1.75,
+  figure: 1.6,
+  hero: 1.25,
+};
+
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export interface TextProps extends NativeTextProps {
@@ -45,7 +53,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_GROWTH[variant] ?? 2}
       className={cx(VARIANTS[variant][0], WEIGHTS[weight], TONES[tone].text, className)}
       style={tabular ? [TABULAR, style] : style}
       {...props}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Text, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToastMessage } from '@/lib/toast';
 import { cx } from './cx';
 import { Icon } from './icon';
+import { Text } from './text';
 import { FORM_COLUMN } from './theme';
 import { Touchable } from './touchable';
 
@@ -34,24 +35,34 @@ function Toast({
           name={failed ? 'alert-circle' : onOpen ? 'notifications' : 'checkmark-circle'}
           tone="onPrimary"
         />
-        <View className="flex-1 py-3">
-          <Text className="font-semibold text-base text-on-primary">{message}</Text>
-          {description ? <Text className="font-normal text-sm text-on-primary">{description}</Text> : null}
+        <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2.5">
+          <View className="shrink grow basis-[7rem] py-3">
+            <Text weight="semibold" tone="onPrimary">
+              {message}
+            </Text>
+            {description ? (
+              <Text variant="label" weight="normal" tone="onPrimary">
+                {description}
+              </Text>
+            ) : null}
+          </View>
+          <Touchable
+            aria-label={actionLabel}
+            className="min-h-11 min-w-11 items-center justify-center px-3"
+            onPress={() => {
+              hideMessage();
+              action?.();
+            }}
+          >
+            {action ? (
+              <Text weight="bold" tone="onPrimary" className="underline">
+                {actionLabel}
+              </Text>
+            ) : (
+              <Icon name="close" size={18} tone="onPrimary" />
+            )}
+          </Touchable>
         </View>
-        <Touchable
-          aria-label={actionLabel}
-          className="min-h-11 min-w-11 items-center justify-center px-3"
-          onPress={() => {
-            hideMessage();
-            action?.();
-          }}
-        >
-          {action ? (
-            <Text className="font-bold text-base text-on-primary underline">{actionLabel}</Text>
-          ) : (
-            <Icon name="close" size={18} tone="onPrimary" />
-          )}
-        </Touchable>
       </View>
     </View>
   );

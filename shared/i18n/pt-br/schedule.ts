@@ -78,6 +78,7 @@ export const schedule = {
     title: 'Minhas aulas',
     empty: 'Nenhuma aula marcada',
     emptyHint: 'Quando um profissional agendar para o número {{phone}}, a aula aparece aqui.',
+    professional: 'Sou profissional',
     cancelledBy: { pro: 'Cancelado pelo profissional', client: 'Cancelado por você' },
   },
   upcoming: {
