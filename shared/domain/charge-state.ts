@@ -4,7 +4,6 @@ export const CHARGE_STATUSES = ['open', 'underReview', 'paid', 'rejected'] as co
 export type ChargeStatus = (typeof CHARGE_STATUSES)[number];
 
 export const CHARGE_LINE_KINDS = ['fee', 'session', 'adjustment'] as const;
-export type ChargeLineKind = (typeof CHARGE_LINE_KINDS)[number];
 
 export const RECEIPT_DECISIONS = ['approved', 'rejected', 'unused'] as const;
 export type ReceiptDecision = (typeof RECEIPT_DECISIONS)[number];

@@ -8,7 +8,6 @@ export const operations = {
   badCursor: 'Esta página da lista não existe mais. Recarregue a lista.',
   commandReused: 'Este pedido repete o identificador de outro. Tente de novo.',
   tooLarge: 'Este pedido é grande demais. Divida-o em partes menores.',
-  tooFast: 'Muitos pedidos em pouco tempo. Espere um minuto e tente de novo.',
   diskFull: 'O servidor está sem espaço em disco e não salvou esta alteração. Avise quem cuida dele.',
   databaseDown: 'O servidor perdeu a conexão com o banco de dados. Tente de novo em instantes.',
   noSuchAddress: 'Este endereço não existe no servidor.',
