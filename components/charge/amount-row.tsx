@@ -14,8 +14,8 @@ interface AmountRowProps {
 export function AmountRow({ label, cents, strong, struck }: AmountRowProps): ReactElement {
   const tone = struck ? 'muted' : 'default';
   return (
-    <View accessible className="flex-row items-center gap-3 px-3 py-2.5">
-      <Text tone={tone} weight={strong ? 'bold' : 'normal'} className="flex-1">
+    <View accessible className="flex-row flex-wrap items-center justify-end gap-x-3 px-3 py-2.5">
+      <Text tone={tone} weight={strong ? 'bold' : 'normal'} className="shrink grow basis-[8rem]">
         {label}
       </Text>
       <Text

@@ -90,7 +90,7 @@ export function OwedChargeEntry({ charge, byStudent, prominent, tick }: OwedChar
               {byStudent ? monthAndDue(charge, today) : factLine(studentOf(charge), dueText(charge, today))}
             </Text>
           </View>
-          <View className="items-end gap-0.5">
+          <View className="ml-auto items-end gap-0.5">
             {!prominent && (
               <Text variant="row" tabular>
                 {balance}

@@ -27,7 +27,7 @@ export function ReceivedFields({
     <Card className="gap-2.5">
       <View className="flex-row flex-wrap gap-2.5">
         <MoneyInput
-          className="grow basis-[7rem]"
+          className="shrink grow basis-[7rem]"
           label={t('receipts.review.received')}
           value={amounts.total}
           error={errors.totalError}
@@ -35,7 +35,7 @@ export function ReceivedFields({
         />
         <DayInput
           // iOS unfolds its calendar under the field, and needs the whole width for it.
-          className="ios:basis-full grow basis-[10rem]"
+          className="ios:basis-full shrink grow basis-[10rem]"
           label={t('receipts.review.receivedOn')}
           value={form.day}
           error={errors.dayError}
@@ -54,7 +54,7 @@ export function ReceivedFields({
               </View>
               <MoneyInput
                 hideLabel
-                className="w-[8.5rem]"
+                className="w-[8.5rem] max-w-full"
                 label={t('receipts.review.shareOf', { charge: chargeTitle(charge, today) })}
                 value={amounts.shares[index] ?? ''}
                 onChangeText={(typed) => form.typeShare(index, typed)}
