@@ -5,13 +5,19 @@ import { firebaseFiles, hasFirebase } from './plugins/firebase-files';
 import { colors, fixedColors } from './theme.config';
 
 // Expo compiles this file and not what it imports.
-const { widgets: words }: typeof import('./shared/i18n/pt-br/widgets') = requireTypeScript('./shared/i18n/pt-br/widgets.ts', __filename);
+const { widgets: words }: typeof import('./shared/i18n/pt-br/widgets') = requireTypeScript(
+  './shared/i18n/pt-br/widgets.ts',
+  __filename,
+);
 
 const appId = process.env.APP_ID ?? 'br.app.mescerto';
 const appGroup = `group.${appId}`;
 const plainHttp = process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('http://') ?? false;
 
-const androidWidget = (name: string, { title, description }: { title: string; description: string }): object => ({
+const androidWidget = (
+  name: string,
+  { title, description }: { title: string; description: string },
+): object => ({
   name,
   label: title,
   description,
@@ -45,7 +51,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     googleServicesFile: firebaseFiles.ios,
     entitlements: { 'com.apple.security.application-groups': [appGroup] },
-    infoPlist: { CFBundleDevelopmentRegion: 'pt-BR', NSLocalNetworkUsageDescription: words.permissions.localNetwork },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'pt-BR',
+      NSLocalNetworkUsageDescription: words.permissions.localNetwork,
+    },
   },
   android: {
     package: appId,
@@ -57,18 +66,34 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icon-foreground.png',
       backgroundColor: fixedColors['forest-top'],
     },
-    blockedPermissions: ['RECORD_AUDIO', 'WRITE_CONTACTS', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'DOWNLOAD_WITHOUT_NOTIFICATION'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'RECORD_AUDIO',
+      'WRITE_CONTACTS',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'DOWNLOAD_WITHOUT_NOTIFICATION',
+    ].map((name) => `android.permission.${name}`),
   },
   plugins: [
     './plugins/with-least-privilege',
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
-      { image: './assets/splash.png', imageWidth: 112, backgroundColor: colors.page.light, dark: { image: './assets/splash.png', backgroundColor: colors.page.dark } },
+      {
+        image: './assets/splash.png',
+        imageWidth: 112,
+        backgroundColor: colors.page.light,
+        dark: { image: './assets/splash.png', backgroundColor: colors.page.dark },
+      },
     ],
-    ['expo-image-picker', { cameraPermission: words.permissions.camera, photosPermission: words.permissions.photos, microphonePermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: words.permissions.camera,
+        photosPermission: words.permissions.photos,
+        microphonePermission: false,
+      },
+    ],
     ['expo-contacts', { contactsPermission: words.permissions.contacts }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: colors.primary.light }],
@@ -79,11 +104,16 @@ const config: ExpoConfig = {
       'expo-build-properties',
       {
         android: { usesCleartextTraffic: plainHttp },
-        ios: hasFirebase ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } : {},
+        ios: hasFirebase
+          ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }
+          : {},
       },
     ],
     ...(hasFirebase ? firebasePlugins : []),
-    ['react-native-android-widget', { widgets: [androidWidget('Schedule', words.schedule), androidWidget('Sessions', words.sessions)] }],
+    [
+      'react-native-android-widget',
+      { widgets: [androidWidget('Schedule', words.schedule), androidWidget('Sessions', words.sessions)] },
+    ],
     '@bacons/apple-targets',
   ],
 };

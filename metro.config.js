@@ -10,7 +10,10 @@ const UNUSED_ON_WEB = [...UNUSED, 'react-native-reanimated'];
 
 // Metro keeps all that an index exports. This file is the index's default export, the only one in use.
 const NARROWED = new Map([
-  ['libphonenumber-js/core', path.join(__dirname, 'node_modules/libphonenumber-js/es6-modern/parsePhoneNumber.js')],
+  [
+    'libphonenumber-js/core',
+    path.join(__dirname, 'node_modules/libphonenumber-js/es6-modern/parsePhoneNumber.js'),
+  ],
 ]);
 
 const folderPattern = (folder) =>

@@ -3,5 +3,7 @@ const { hasFirebase } = require('./plugins/firebase-files');
 const unlinked = { platforms: { android: null, ios: null } };
 
 module.exports = {
-  dependencies: hasFirebase ? {} : { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
+  dependencies: hasFirebase
+    ? {}
+    : { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
 };

@@ -5,6 +5,16 @@ import { expo } from './run.mjs';
 const noCompiler = process.platform === 'linux' && process.arch === 'arm64';
 
 await expo(
-  ['export', '--platform', 'ios', '--platform', 'android', '--source-maps', '--output-dir', 'dist/phones', ...(noCompiler ? ['--no-bytecode'] : [])],
+  [
+    'export',
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--source-maps',
+    '--output-dir',
+    'dist/phones',
+    ...(noCompiler ? ['--no-bytecode'] : []),
+  ],
   { NODE_ENV: 'production' },
 );

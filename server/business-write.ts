@@ -66,9 +66,14 @@ export function writeBusiness<Result>(
 
     const value = await work({ ...write, actor: business.ownerUserId === user.id ? 'pro' : 'client' });
     if (command?.id) {
-      await tx
-        .insert(commands)
-        .values({ userId: user.id, id: command.id, businessId, name: command.name, answer: { value }, createdAt: now });
+      await tx.insert(commands).values({
+        userId: user.id,
+        id: command.id,
+        businessId,
+        name: command.name,
+        answer: { value },
+        createdAt: now,
+      });
     }
     await announceChange(tx, [business.ownerUserId, user.id]);
     return value;

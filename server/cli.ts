@@ -43,13 +43,17 @@ program
   .command('backup')
   .description('write everything, receipts included, to one new file')
   .argument('<file>')
-  .action(async (file: string) => (await import('./backup/commands')).backupCommand(readConfig(process.env), file));
+  .action(async (file: string) =>
+    (await import('./backup/commands')).backupCommand(readConfig(process.env), file),
+  );
 
 program
   .command('restore')
   .description('load a backup into an empty database')
   .argument('<file>')
-  .action(async (file: string) => (await import('./backup/commands')).restoreCommand(readConfig(process.env), file));
+  .action(async (file: string) =>
+    (await import('./backup/commands')).restoreCommand(readConfig(process.env), file),
+  );
 
 program.parseAsync().then(
   () => process.exit(0),

@@ -31,7 +31,9 @@ const settings = z.object({
   SMS_URL: z.string().optional(),
   SMS_BODY: z.string().optional(),
   SMS_AUTHORIZATION: z.string().optional(),
-  TRUST_PROXY: wholeNumberUpTo(9, 'must be the number of proxies in front of the server, such as 1').default(0),
+  TRUST_PROXY: wholeNumberUpTo(9, 'must be the number of proxies in front of the server, such as 1').default(
+    0,
+  ),
 });
 
 const IGNORED_BY_DEMO = ['DATABASE_URL', 'SMS_URL', 'SMS_BODY', 'SMS_AUTHORIZATION'];
@@ -43,11 +45,15 @@ export function readConfig(environment: Record<string, string | undefined>, { de
     .filter(([name, value]) => value && !(demo && IGNORED_BY_DEMO.includes(name)));
   const { data, error } = settings.safeParse(Object.fromEntries(given));
   if (error) {
-    throw new OperatorError(error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`).join('\n'));
+    throw new OperatorError(
+      error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`).join('\n'),
+    );
   }
   // Otherwise a misspelt SMS_URL would quietly print every sign-in code on the terminal.
   if (!data.SMS_URL && (data.SMS_BODY ?? data.SMS_AUTHORIZATION)) {
-    throw new OperatorError(`${data.SMS_BODY ? 'SMS_BODY' : 'SMS_AUTHORIZATION'} is set, but SMS_URL is not.`);
+    throw new OperatorError(
+      `${data.SMS_BODY ? 'SMS_BODY' : 'SMS_AUTHORIZATION'} is set, but SMS_URL is not.`,
+    );
   }
   return {
     host: data.HOST,

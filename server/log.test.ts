@@ -9,7 +9,10 @@ test('a failed query is logged without its parameters or its row', async () => {
   onTestFinished(() => server.close());
   const { user, token } = await server.signIn();
   const failures = await Promise.all([
-    server.db.insert(users).values({ phone: user.phone, name: 'nota secreta', createdAt: new Date() }).catch((error) => error),
+    server.db
+      .insert(users)
+      .values({ phone: user.phone, name: 'nota secreta', createdAt: new Date() })
+      .catch((error) => error),
     server.db.execute(sql`select ${'nota secreta'}::text::int`).catch((error) => error),
   ]);
   const line = JSON.stringify([...failures, new Error(`Bearer ${token}`)].map(describeError));

@@ -46,7 +46,10 @@ export async function serve(
     await runDueJobs(runtime);
     await startReceiptReader(runtime);
     const listener = await listen(app, config);
-    const stopJobs = repeatJobs(runtime, { ...DUE_JOBS, ...(!config.databaseUrl && embeddedUpkeep(config.dataDir)) });
+    const stopJobs = repeatJobs(runtime, {
+      ...DUE_JOBS,
+      ...(!config.databaseUrl && embeddedUpkeep(config.dataDir)),
+    });
 
     for (const { phone, who } of demoPeople) console.log(`Sign in with ${formatPhone(phone)} as ${who}.`);
     if (!sms.hasGateway) console.log('No SMS is sent: sign-in codes are printed here.');

@@ -7,7 +7,9 @@ function Space({ size }: QRCodeProps): ReactElement {
 }
 
 // Its libraries stay out of the first download. If they cannot be fetched, the code can still be copied.
-const Drawing = lazy<ComponentType<QRCodeProps>>(() => import('react-native-qrcode-svg').catch(() => ({ default: Space })));
+const Drawing = lazy<ComponentType<QRCodeProps>>(() =>
+  import('react-native-qrcode-svg').catch(() => ({ default: Space })),
+);
 
 export function QRCode(props: QRCodeProps): ReactElement {
   return (

@@ -7,7 +7,10 @@ import { FormError, type FormLike } from '@/components/ui/form/fields';
 import { StackScreen, type StackScreenProps } from './stack-screen';
 import { useLeaveGuard } from './use-leave-guard';
 
-interface FormScreenProps<Typed extends FieldValues, Values> extends Omit<StackScreenProps, 'modal' | 'scroll'> {
+interface FormScreenProps<Typed extends FieldValues, Values> extends Omit<
+  StackScreenProps,
+  'modal' | 'scroll'
+> {
   form: FormLike<Typed, Values>;
   /** From `form.submit`. */
   onSubmit: () => void;

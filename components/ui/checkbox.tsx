@@ -8,7 +8,12 @@ import { Touchable } from './touchable';
 /** The box alone, for a row that is itself the checkbox. */
 export function CheckMark({ checked }: { checked: boolean }): ReactElement {
   return (
-    <View className={cx('h-[22px] w-[22px] items-center justify-center rounded-md border-2', checked ? 'border-primary bg-primary' : 'border-field')}>
+    <View
+      className={cx(
+        'h-[22px] w-[22px] items-center justify-center rounded-md border-2',
+        checked ? 'border-primary bg-primary' : 'border-field',
+      )}
+    >
       {checked && <Icon name="checkmark-sharp" size={16} tone="onPrimary" />}
     </View>
   );
@@ -24,7 +29,14 @@ interface CheckboxProps {
   disabled?: boolean;
 }
 
-export function Checkbox({ label, detail, hideLabel, checked, onChange, disabled }: CheckboxProps): ReactElement {
+export function Checkbox({
+  label,
+  detail,
+  hideLabel,
+  checked,
+  onChange,
+  disabled,
+}: CheckboxProps): ReactElement {
   return (
     <Touchable
       role="checkbox"
@@ -32,7 +44,11 @@ export function Checkbox({ label, detail, hideLabel, checked, onChange, disabled
       aria-label={hideLabel ? label : undefined}
       disabled={disabled}
       onPress={() => onChange(!checked)}
-      className={cx('min-h-11 min-w-11 flex-row items-center gap-3', hideLabel && 'justify-center', disabled && 'opacity-50')}
+      className={cx(
+        'min-h-11 min-w-11 flex-row items-center gap-3',
+        hideLabel && 'justify-center',
+        disabled && 'opacity-50',
+      )}
     >
       <CheckMark checked={checked} />
       {!hideLabel && (

@@ -9,7 +9,13 @@ export interface Question {
   destructive?: boolean;
 }
 
-export function confirm({ title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive }: Question): Promise<boolean> {
+export function confirm({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = t('common.cancel'),
+  destructive,
+}: Question): Promise<boolean> {
   return new Promise((answer) =>
     Alert.alert(
       title,

@@ -5,7 +5,13 @@ import { showOverlay } from './overlay';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
-export function confirm({ title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive }: Question): Promise<boolean> {
+export function confirm({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = t('common.cancel'),
+  destructive,
+}: Question): Promise<boolean> {
   return new Promise((resolve) =>
     showOverlay((close) => {
       const answer = (agreed: boolean) => () => {

@@ -5,7 +5,10 @@ import { Text, View } from 'react-native';
 export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
-    <View aria-hidden className="absolute -right-1 -top-1 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-error-text px-1">
+    <View
+      aria-hidden
+      className="absolute -right-1 -top-1 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-error-text px-1"
+    >
       <Text allowFontScaling={false} className="font-bold text-[11px] text-on-primary">
         {count > 99 ? '99+' : count}
       </Text>

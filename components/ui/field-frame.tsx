@@ -22,7 +22,14 @@ export function FieldError({ error }: { error?: string }): ReactElement | null {
 }
 
 /** A label above a control, and its error or hint below. The control carries its own name. */
-export function FieldFrame({ label, hideLabel, hint, error, className, children }: FieldFrameProps): ReactElement {
+export function FieldFrame({
+  label,
+  hideLabel,
+  hint,
+  error,
+  className,
+  children,
+}: FieldFrameProps): ReactElement {
   return (
     <View className={cx('gap-1.5', className)}>
       {!hideLabel && <Text variant="label">{label}</Text>}

@@ -33,7 +33,12 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      className={cx('h-11 w-11 items-center justify-center rounded-full', VARIANTS[variant], disabled && 'opacity-50', className)}
+      className={cx(
+        'h-11 w-11 items-center justify-center rounded-full',
+        VARIANTS[variant],
+        disabled && 'opacity-50',
+        className,
+      )}
     >
       <Icon name={icon} size={variant === 'outline' ? 20 : 22} tone={tone} />
       <CountBadge count={count} />

@@ -24,8 +24,20 @@ interface NoticeProps {
   className?: string;
 }
 
-export function Notice({ title, detail, tone = 'primary', icon = ICONS[tone], onPress, actionLabel, className }: NoticeProps): ReactElement {
-  const look = cx('min-h-11 flex-row items-center gap-2.5 rounded-control px-3 py-2.5', TONES[tone].tint, className);
+export function Notice({
+  title,
+  detail,
+  tone = 'primary',
+  icon = ICONS[tone],
+  onPress,
+  actionLabel,
+  className,
+}: NoticeProps): ReactElement {
+  const look = cx(
+    'min-h-11 flex-row items-center gap-2.5 rounded-control px-3 py-2.5',
+    TONES[tone].tint,
+    className,
+  );
   const content = (
     <>
       <Icon name={icon} size={18} tone={tone} />

@@ -26,7 +26,16 @@ interface PagedListProps<Item> {
 }
 
 /** An infinite query as a list: its first-load states, the next page near the end, and pull to refresh. */
-export function PagedList<Item>({ query, items, keyOf, renderItem, header, footer, empty, column }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item>({
+  query,
+  items,
+  keyOf,
+  renderItem,
+  header,
+  footer,
+  empty,
+  column,
+}: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const [refreshing, setRefreshing] = useState(false);
 
@@ -47,7 +56,8 @@ export function PagedList<Item>({ query, items, keyOf, renderItem, header, foote
       onRefresh={refresh}
       onEndReachedThreshold={2}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) query.fetchNextPage();
+        if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+          query.fetchNextPage();
       }}
       ListHeaderComponent={header ? <View className="gap-2.5 pb-2">{header}</View> : null}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
@@ -56,7 +66,9 @@ export function PagedList<Item>({ query, items, keyOf, renderItem, header, foote
           {query.isFetchingNextPage ? (
             <Spinner />
           ) : (
-            query.isFetchNextPageError && <Button variant="ghost" label={t('common.retry')} onPress={query.fetchNextPage} />
+            query.isFetchNextPageError && (
+              <Button variant="ghost" label={t('common.retry')} onPress={query.fetchNextPage} />
+            )
           )}
           {footer}
         </View>

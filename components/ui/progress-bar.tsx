@@ -12,7 +12,11 @@ export function ProgressBar({ total, parts }: ProgressBarProps): ReactElement {
   return (
     <View aria-hidden className="h-2 flex-row overflow-hidden rounded-full bg-border">
       {parts.map(({ value, className }) => (
-        <View key={className} className={className} style={{ width: `${total > 0 ? (100 * value) / total : 0}%` }} />
+        <View
+          key={className}
+          className={className}
+          style={{ width: `${total > 0 ? (100 * value) / total : 0}%` }}
+        />
       ))}
     </View>
   );

@@ -34,7 +34,15 @@ export function SearchField({ label, value, onChange, ...props }: SearchFieldPro
         </View>
       }
       trailing={
-        value !== '' && <IconButton icon="close-circle" variant="plain" tone="muted" label={t('common.clearSearch')} onPress={() => onChange('')} />
+        value !== '' && (
+          <IconButton
+            icon="close-circle"
+            variant="plain"
+            tone="muted"
+            label={t('common.clearSearch')}
+            onPress={() => onChange('')}
+          />
+        )
       }
       {...props}
     />

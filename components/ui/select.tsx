@@ -34,7 +34,16 @@ export interface SelectProps extends Omit<FieldFrameProps, 'children'> {
 
 const FEW_OPTIONS = 8;
 
-export function Select({ value, onChange, options, valueLabel, remote, footer, disabled, ...frame }: SelectProps): ReactElement {
+export function Select({
+  value,
+  onChange,
+  options,
+  valueLabel,
+  remote,
+  footer,
+  disabled,
+  ...frame
+}: SelectProps): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const [search, setSearch] = useState('');
@@ -86,12 +95,25 @@ export function Select({ value, onChange, options, valueLabel, remote, footer, d
       <Sheet visible={open} title={frame.label} onClose={close} scroll={!long} footer={footer?.(close)}>
         {long ? (
           <>
-            <SearchField label={t('common.search')} value={remote?.search ?? search} onChange={onSearch} className="px-gutter pb-3" />
+            <SearchField
+              label={t('common.search')}
+              value={remote?.search ?? search}
+              onChange={onSearch}
+              className="px-gutter pb-3"
+            />
             {remote ? (
-              <PagedList query={remote.query} items={options} keyOf={(option) => option.value} renderItem={row} empty={empty} />
+              <PagedList
+                query={remote.query}
+                items={options}
+                keyOf={(option) => option.value}
+                renderItem={row}
+                empty={empty}
+              />
             ) : (
               <List
-                data={options.filter(({ label, detail = '' }) => fold(`${label} ${detail}`).includes(fold(search)))}
+                data={options.filter(({ label, detail = '' }) =>
+                  fold(`${label} ${detail}`).includes(fold(search)),
+                )}
                 keyExtractor={(option) => option.value}
                 renderItem={({ item }) => row(item)}
                 ListEmptyComponent={empty}

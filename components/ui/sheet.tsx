@@ -18,26 +18,61 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-export function Sheet({ visible = true, title, onClose, footer, scroll = true, children }: SheetProps): ReactElement | null {
+export function Sheet({
+  visible = true,
+  title,
+  onClose,
+  footer,
+  scroll = true,
+  children,
+}: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        <View className="flex-1 justify-end bg-scrim md:justify-center" style={{ paddingTop: insets.top + 24 }}>
-          <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="absolute inset-0 cursor-default" />
+        <View
+          className="flex-1 justify-end bg-scrim md:justify-center"
+          style={{ paddingTop: insets.top + 24 }}
+        >
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            className="absolute inset-0 cursor-default"
+          />
           <View
-            className={cx('w-full max-w-form shrink self-center rounded-t-pill bg-card md:rounded-pill', !scroll && 'h-[640px]')}
+            className={cx(
+              'w-full max-w-form shrink self-center rounded-t-pill bg-card md:rounded-pill',
+              !scroll && 'h-[640px]',
+            )}
             style={{ paddingBottom: Math.max(insets.bottom, 12) }}
           >
             <View className="flex-row items-center gap-2 pb-1 pl-gutter pr-2 pt-3">
               <Text role="heading" aria-level={2} variant="heading" className="flex-1">
                 {title}
               </Text>
-              <IconButton icon="close" variant="plain" tone="muted" label={t('common.close')} onPress={onClose} />
+              <IconButton
+                icon="close"
+                variant="plain"
+                tone="muted"
+                label={t('common.close')}
+                onPress={onClose}
+              />
             </View>
-            {scroll ? <KeyboardScroll className="gap-3 px-gutter pb-2">{children}</KeyboardScroll> : <View className="flex-1">{children}</View>}
+            {scroll ? (
+              <KeyboardScroll className="gap-3 px-gutter pb-2">{children}</KeyboardScroll>
+            ) : (
+              <View className="flex-1">{children}</View>
+            )}
             {footer ? <View className="gap-2 px-gutter pb-1 pt-2">{footer}</View> : null}
           </View>
         </View>

@@ -14,7 +14,13 @@ export interface StatusChipProps {
 
 export function StatusChip({ label, icon, tone, className }: StatusChipProps): ReactElement {
   return (
-    <View className={cx('max-w-full flex-row items-center gap-1 rounded-chip px-2 py-1', TONES[tone].tint, className)}>
+    <View
+      className={cx(
+        'max-w-full flex-row items-center gap-1 rounded-chip px-2 py-1',
+        TONES[tone].tint,
+        className,
+      )}
+    >
       <Icon name={icon} size={13} tone={tone} />
       <Text variant="meta" weight="semibold" tone={tone} className="shrink">
         {label}

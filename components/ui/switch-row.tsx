@@ -17,7 +17,12 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactEle
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View className={cx('h-7 w-12 justify-center rounded-full px-0.5', value ? 'items-end bg-primary' : 'items-start bg-field')}>
+        <View
+          className={cx(
+            'h-7 w-12 justify-center rounded-full px-0.5',
+            value ? 'items-end bg-primary' : 'items-start bg-field',
+          )}
+        >
           <View className="h-6 w-6 rounded-full bg-white" />
         </View>
       }

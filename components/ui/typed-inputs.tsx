@@ -16,7 +16,11 @@ export interface TypedInputProps extends InputProps {
 }
 
 /** On leaving the field, shows how its text was read: "1.5" becomes "R$ 1,50". */
-function tidying<Value>(props: TypedInputProps, parse: Parser<Value>, format: (value: Value) => string): InputProps['onBlur'] {
+function tidying<Value>(
+  props: TypedInputProps,
+  parse: Parser<Value>,
+  format: (value: Value) => string,
+): InputProps['onBlur'] {
   return (event) => {
     const { value } = parse(props.value);
     if (value !== undefined && format(value) !== props.value) props.onChangeText(format(value));
@@ -26,18 +30,46 @@ function tidying<Value>(props: TypedInputProps, parse: Parser<Value>, format: (v
 
 export function MoneyInput(props: TypedInputProps): ReactElement {
   const { t } = useTranslation();
-  return <Input inputMode="decimal" selectTextOnFocus placeholder={t('common.amountExample')} {...props} onBlur={tidying(props, parseAmount, formatMoney)} />;
+  return (
+    <Input
+      inputMode="decimal"
+      selectTextOnFocus
+      placeholder={t('common.amountExample')}
+      {...props}
+      onBlur={tidying(props, parseAmount, formatMoney)}
+    />
+  );
 }
 
 const PICKED = {
-  date: { parse: parseDay, format: formatDay, icon: 'calendar-outline', open: 'common.pickDay', example: 'common.dayExample' },
-  time: { parse: parseWallTime, format: String, icon: 'time-outline', open: 'common.pickTime', example: 'common.timeExample' },
+  date: {
+    parse: parseDay,
+    format: formatDay,
+    icon: 'calendar-outline',
+    open: 'common.pickDay',
+    example: 'common.dayExample',
+  },
+  time: {
+    parse: parseWallTime,
+    format: String,
+    icon: 'time-outline',
+    open: 'common.pickTime',
+    example: 'common.timeExample',
+  },
 } as const;
 
-function PickedInput({ mode, className, ...props }: TypedInputProps & { mode: 'date' | 'time' }): ReactElement {
+function PickedInput({
+  mode,
+  className,
+  ...props
+}: TypedInputProps & { mode: 'date' | 'time' }): ReactElement {
   const { t } = useTranslation();
   const { parse, format, icon, open, example } = PICKED[mode];
-  const picker = useDatePicker({ mode, value: parse(props.value).value, onPick: (picked) => props.onChangeText(format(picked)) });
+  const picker = useDatePicker({
+    mode,
+    value: parse(props.value).value,
+    onPick: (picked) => props.onChangeText(format(picked)),
+  });
   return (
     <View className={className}>
       <Input

@@ -18,9 +18,18 @@ export function AndroidWidget({ panel, now, scheme }: AndroidWidgetProps): React
       clickAction="OPEN_URI"
       clickActionData={{ uri: panel.url }}
       accessibilityLabel={rows.length > 0 ? panel.title : `${panel.title}. ${message}`}
-      style={{ width: 'match_parent', height: 'match_parent', padding: 12, borderRadius: 16, backgroundColor: color('card') }}
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        padding: 12,
+        borderRadius: 16,
+        backgroundColor: color('card'),
+      }}
     >
-      <TextWidget text={panel.title} style={{ fontSize: 13, fontWeight: '700', color: color('primary-text') }} />
+      <TextWidget
+        text={panel.title}
+        style={{ fontSize: 13, fontWeight: '700', color: color('primary-text') }}
+      />
       {rows.length > 0 ? (
         rows.map((row, index) => (
           <FlexWidget
@@ -30,12 +39,24 @@ export function AndroidWidget({ panel, now, scheme }: AndroidWidgetProps): React
             accessibilityLabel={`${row.when}. ${row.title}`}
             style={{ width: 'match_parent', paddingTop: 6 }}
           >
-            <TextWidget text={row.when} maxLines={1} truncate="END" style={{ fontSize: 12, color: color('muted') }} />
-            <TextWidget text={row.title} maxLines={1} truncate="END" style={{ fontSize: 14, fontWeight: '600', color: color('ink') }} />
+            <TextWidget
+              text={row.when}
+              maxLines={1}
+              truncate="END"
+              style={{ fontSize: 12, color: color('muted') }}
+            />
+            <TextWidget
+              text={row.title}
+              maxLines={1}
+              truncate="END"
+              style={{ fontSize: 14, fontWeight: '600', color: color('ink') }}
+            />
           </FlexWidget>
         ))
       ) : (
-        <FlexWidget style={{ width: 'match_parent', flex: 1, alignItems: 'center', justifyContent: 'center' }}>
+        <FlexWidget
+          style={{ width: 'match_parent', flex: 1, alignItems: 'center', justifyContent: 'center' }}
+        >
           <TextWidget text={message} style={{ fontSize: 14, textAlign: 'center', color: color('muted') }} />
         </FlexWidget>
       )}

@@ -1,5 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { registerWidgetTaskHandler, requestWidgetUpdate, type WidgetRepresentation } from 'react-native-android-widget';
+import {
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
+  type WidgetRepresentation,
+} from 'react-native-android-widget';
 import { signedOutSnapshot, type WidgetKind, type WidgetSnapshot } from '@shared/domain/widget-snapshot';
 import { AndroidWidget } from './android-widget';
 
@@ -10,7 +14,10 @@ const KINDS: Record<string, WidgetKind> = { Schedule: 'schedule', Sessions: 'ses
 
 function draw(snapshot: WidgetSnapshot, widgetName: string): WidgetRepresentation {
   const props = { panel: snapshot[KINDS[widgetName] ?? 'schedule'], now: new Date() };
-  return { light: <AndroidWidget {...props} scheme="light" />, dark: <AndroidWidget {...props} scheme="dark" /> };
+  return {
+    light: <AndroidWidget {...props} scheme="light" />,
+    dark: <AndroidWidget {...props} scheme="dark" />,
+  };
 }
 
 export async function publishSnapshot(snapshot: WidgetSnapshot): Promise<void> {

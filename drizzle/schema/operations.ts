@@ -19,5 +19,9 @@ export const commands = pgTable(
     answer: json().$type<{ value: unknown }>().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.id] }), index().on(table.createdAt), index().on(table.businessId)],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index().on(table.createdAt),
+    index().on(table.businessId),
+  ],
 );

@@ -2,7 +2,16 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { inspectFile } from './inspect-file';
 
-const picture = () => sharp({ create: { width: 300, height: 200, channels: 3, background: 'white', noise: { type: 'gaussian', mean: 128, sigma: 30 } } });
+const picture = () =>
+  sharp({
+    create: {
+      width: 300,
+      height: 200,
+      channels: 3,
+      background: 'white',
+      noise: { type: 'gaussian', mean: 128, sigma: 30 },
+    },
+  });
 
 describe('inspectFile', () => {
   it.each(['jpeg', 'png', 'webp', 'avif'] as const)('knows a %s and its size', async (format) => {

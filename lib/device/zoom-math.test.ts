@@ -11,11 +11,17 @@ it('keeps the point under the fingers in place', () => {
 });
 
 it('never leaves a gap at an edge', () => {
-  const move = fc.tuple(fc.integer({ min: 0, max: 80 }), fc.nat(400), fc.nat(800), fc.integer({ min: -900, max: 900 }));
+  const move = fc.tuple(
+    fc.integer({ min: 0, max: 80 }),
+    fc.nat(400),
+    fc.nat(800),
+    fc.integer({ min: -900, max: 900 }),
+  );
   fc.assert(
     fc.property(fc.array(move), (moves) => {
       const end = moves.reduce(
-        (from, [tenths, x, y, drag]) => panned(zoomed(from, tenths / 10, { x, y }, frame), drag, -drag, frame),
+        (from, [tenths, x, y, drag]) =>
+          panned(zoomed(from, tenths / 10, { x, y }, frame), drag, -drag, frame),
         whole,
       );
       expect(end.scale).toBeGreaterThanOrEqual(1);

@@ -1,7 +1,13 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import { getQueryKey } from '@trpc/react-query';
 import { addDays } from '@shared/domain/calendar';
-import { messagePanel, sessionsPanel, type KnownSessions, type WidgetKind, type WidgetSnapshot } from '@shared/domain/widget-snapshot';
+import {
+  messagePanel,
+  sessionsPanel,
+  type KnownSessions,
+  type WidgetKind,
+  type WidgetSnapshot,
+} from '@shared/domain/widget-snapshot';
 import { dayIn, startOfDay } from '@shared/domain/zone';
 import { t } from '@shared/i18n';
 import { queryClient, trpc, type Business, type Me, type RouterOutputs } from '../api';
@@ -70,7 +76,9 @@ export function currentSnapshot({ business }: Me, now: Date): WidgetSnapshot {
   const panel = (kind: WidgetKind, known: KnownSessions | undefined) =>
     known ? sessionsPanel(kind, known, now) : messagePanel(kind, t('widgets.outdated'));
   return {
-    schedule: business ? panel('schedule', knownAgenda(business, now)) : messagePanel('schedule', t('widgets.noBusiness')),
+    schedule: business
+      ? panel('schedule', knownAgenda(business, now))
+      : messagePanel('schedule', t('widgets.noBusiness')),
     sessions: panel('sessions', knownSessions()),
   };
 }

@@ -5,12 +5,25 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { expo } from '../run.mjs';
 
-const FOLDERS = ['app', 'assets', 'components', 'constants', 'hooks', 'lib', 'public', 'shared', 'scripts/build'];
-const ROOT_FILES = /^(index\.ts|global\.css|package\.json|pnpm-lock\.yaml|(app|babel|metro|tailwind|theme)\.config\..+)$/;
+const FOLDERS = [
+  'app',
+  'assets',
+  'components',
+  'constants',
+  'hooks',
+  'lib',
+  'public',
+  'shared',
+  'scripts/build',
+];
+const ROOT_FILES =
+  /^(index\.ts|global\.css|package\.json|pnpm-lock\.yaml|(app|babel|metro|tailwind|theme)\.config\..+)$/;
 const COMPRESSIBLE = /\.(html|css|m?js|json|svg|ttf|wasm)$/;
-const COMPRESSORS = { 
+const COMPRESSORS = {
   // The top qualities take twenty times as long.
- br: (bytes) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }), gz: (bytes) => promisify(gzip)(bytes, { level: 9 }) };
+  br: (bytes) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  gz: (bytes) => promisify(gzip)(bytes, { level: 9 }),
+};
 
 async function precompress(file) {
   const bytes = await readFile(file);

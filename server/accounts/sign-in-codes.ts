@@ -40,7 +40,11 @@ const badCode = (message: string, reason: 'wrongCode' | 'deadCode'): Refusal =>
   new Refusal('UNAUTHORIZED', message, { reason, field: 'code' });
 
 /** Uses up the number's code, or answers 401. */
-export async function redeemCode({ store, secret, clock }: Runtime, phone: string, code: string): Promise<void> {
+export async function redeemCode(
+  { store, secret, clock }: Runtime,
+  phone: string,
+  code: string,
+): Promise<void> {
   const ofNumber = eq(signInCodes.phoneHash, keyedHash(secret, phone));
   // The try is counted before the comparison, so parallel guesses share the same three.
   const [live] = await store.db

@@ -45,7 +45,11 @@ async function spend(tx: Database, allowance: Allowance, key: string): Promise<v
 }
 
 /** Counts one code, or answers 429. One transaction, so a refused request uses up no allowance. */
-export function spendCodeAllowance({ store, secret }: Runtime, phone: string, address: string): Promise<void> {
+export function spendCodeAllowance(
+  { store, secret }: Runtime,
+  phone: string,
+  address: string,
+): Promise<void> {
   return store.db.transaction(async (tx) => {
     await spend(tx, 'address', keyedHash(secret, networkOf(address)));
     await spend(tx, 'number', keyedHash(secret, phone));

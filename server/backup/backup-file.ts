@@ -37,7 +37,9 @@ export async function writeBackupFile(
   const writeLine = (name: string, json: string): Promise<void> =>
     Promise.race([
       written,
-      new Promise<void>((resolve, reject) => gzip.write(`${name}\t${json}\n`, (error) => (error ? reject(error) : resolve()))),
+      new Promise<void>((resolve, reject) =>
+        gzip.write(`${name}\t${json}\n`, (error) => (error ? reject(error) : resolve())),
+      ),
     ]);
   try {
     await writeLine(HEADER, JSON.stringify({ format: FORMAT, migrations }));
@@ -57,7 +59,11 @@ async function* linesOf(path: string): AsyncGenerator<Batch> {
   // Unlike readline, this reads no further ahead than one line, and a line may hold a whole receipt.
   const lines = split({ readableHighWaterMark: 1 });
   // A failure at any stage reaches the loop through `lines`.
-  void pipeline(createReadStream(path, { highWaterMark: CHUNK_BYTES }), createGunzip({ chunkSize: CHUNK_BYTES }), lines).catch(() => {});
+  void pipeline(
+    createReadStream(path, { highWaterMark: CHUNK_BYTES }),
+    createGunzip({ chunkSize: CHUNK_BYTES }),
+    lines,
+  ).catch(() => {});
   for await (const line of lines as AsyncIterable<string>) {
     const tab = line.indexOf('\t');
     yield { table: line.slice(0, tab), rows: line.slice(tab + 1) };

@@ -21,7 +21,10 @@ beforeAll(async () => {
   server = await startTestServer();
   const { pro, ids } = await furnishedBusiness(server);
   await pro.api.appointments.setNote.mutate({ id: ids.appointment, note: 'linha\r\n\t"dois" \\ \u2028 😀' });
-  const contacts = Array.from({ length: 1_200 }, (_, index) => ({ name: `Pessoa ${index}`, phone: '(11) 98765-4321' }));
+  const contacts = Array.from({ length: 1_200 }, (_, index) => ({
+    name: `Pessoa ${index}`,
+    phone: '(11) 98765-4321',
+  }));
   await pro.api.clients.import.mutate({ contacts });
   await backUp(server.db, file);
 });
@@ -41,9 +44,15 @@ test('every row comes back as it was', async () => {
 
 test('a backup from before a migration is restored and then migrated', async () => {
   const db = await emptyDatabase();
-  const later = { hash: 'later', folderMillis: 1, sql: ['alter table charges rename amount_cents to total_cents'] };
+  const later = {
+    hash: 'later',
+    folderMillis: 1,
+    sql: ['alter table charges rename amount_cents to total_cents'],
+  };
   await restore(db, await checkBackup(file), { migrations: [...readMigrations(), later] });
-  expect(await queryRows(db, sql`select total_cents from charges`)).toEqual(Array(2).fill({ total_cents: 30_000 }));
+  expect(await queryRows(db, sql`select total_cents from charges`)).toEqual(
+    Array(2).fill({ total_cents: 30_000 }),
+  );
 });
 
 const rewritten = (change) => (bytes) => gzipSync(change(gunzipSync(bytes).toString()));
@@ -52,7 +61,11 @@ test.each([
   ['empty', () => Buffer.alloc(0), /damaged/],
   ['cut off', (bytes) => bytes.subarray(0, -3), /damaged/],
   ['with one changed byte', (bytes) => Buffer.from(bytes).fill(~bytes[9_000], 9_000, 9_001), /damaged/],
-  ['without its last lines', rewritten((text) => text.slice(0, text.lastIndexOf('receipt_files'))), /damaged/],
+  [
+    'without its last lines',
+    rewritten((text) => text.slice(0, text.lastIndexOf('receipt_files'))),
+    /damaged/,
+  ],
   ['of another kind', () => gzipSync('hello\n'), /not a Mês Certo backup/],
   ['with a newer schema', rewritten((text) => text.replace('"]}', '","later"]}')), /newer version/],
   ['in a newer format', rewritten((text) => text.replace('"format":1', '"format":2')), /newer version/],

@@ -25,7 +25,10 @@ const jsonRowsOf = (table: PgTable): SQL => sql`select to_json(${table}.*)::text
 async function copyRows(db: Database, table: PgTable, query: SQL, add: AddBatch): Promise<boolean> {
   const rows = await queryRows<{ json: string }>(db, query);
   // A json column keeps the line breaks between its tokens; inside strings they are escaped.
-  const text = rows.map((row) => row.json).join().replaceAll('\n', ' ');
+  const text = rows
+    .map((row) => row.json)
+    .join()
+    .replaceAll('\n', ' ');
   if (rows.length > 0) await add({ table: getTableName(table), rows: `[${text}]` });
   return rows.length > 0;
 }
@@ -39,7 +42,8 @@ async function copyTable(tx: Database, table: PgTable, add: AddBatch): Promise<v
 async function copyFiles(db: Database, ids: { id: string }[], add: AddBatch): Promise<void> {
   for (const { id } of ids) {
     const query = sql`${jsonRowsOf(receiptFiles)} where ${receiptFiles.receiptId} = ${id}`;
-    if (!(await copyRows(db, receiptFiles, query, add))) throw new Error('A receipt was deleted during the backup');
+    if (!(await copyRows(db, receiptFiles, query, add)))
+      throw new Error('A receipt was deleted during the backup');
   }
 }
 

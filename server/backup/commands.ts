@@ -22,7 +22,11 @@ function progressPrinter(): (table: string) => void {
   };
 }
 
-async function withDatabase(config: Config, failure: string, work: (db: Database) => Promise<void>): Promise<void> {
+async function withDatabase(
+  config: Config,
+  failure: string,
+  work: (db: Database) => Promise<void>,
+): Promise<void> {
   const store = await openStore(config);
   try {
     await work(store.db);
@@ -37,17 +41,22 @@ async function withDatabase(config: Config, failure: string, work: (db: Database
 }
 
 export async function backupCommand(config: Config, path: string): Promise<void> {
-  if (existsSync(path)) throw new OperatorError(`${path} already exists. Choose another name, or remove it first.`);
+  if (existsSync(path))
+    throw new OperatorError(`${path} already exists. Choose another name, or remove it first.`);
   if (!config.databaseUrl && !hasEmbeddedDatabase(config.dataDir)) {
     throw new OperatorError(`There is no database in DATA_DIR (${config.dataDir}) to back up.`);
   }
-  await withDatabase(config, `Cannot write ${path}`, (db) => backUp(db, path, { onProgress: progressPrinter() }));
+  await withDatabase(config, `Cannot write ${path}`, (db) =>
+    backUp(db, path, { onProgress: progressPrinter() }),
+  );
   console.log(`Backup written to ${path}`);
 }
 
 export async function restoreCommand(config: Config, path: string): Promise<void> {
   console.error(`Checking ${path}…`);
   const backup = await checkBackup(path);
-  await withDatabase(config, 'Nothing was restored', (db) => restore(db, backup, { onProgress: progressPrinter() }));
+  await withDatabase(config, 'Nothing was restored', (db) =>
+    restore(db, backup, { onProgress: progressPrinter() }),
+  );
   console.log(`Restored from ${path}`);
 }

@@ -17,7 +17,9 @@ export function dailyBackup(dataDir: string): Job {
 
     mkdirSync(folder, { recursive: true, mode: 0o700 });
     await backUp(db, file, { filesAfterSnapshot: true, signal: stopping });
-    const names = readdirSync(folder).filter((name) => DAILY_FILE.test(name)).sort();
+    const names = readdirSync(folder)
+      .filter((name) => DAILY_FILE.test(name))
+      .sort();
     const kept = names.filter((name) => name.endsWith('.backup')).slice(-KEPT);
     for (const name of names) if (!kept.includes(name)) rmSync(join(folder, name));
   };

@@ -37,14 +37,21 @@ async function continueSequences(tx: Database, tables: Set<string>): Promise<voi
 export async function restore(
   db: Database,
   { path, version }: CheckedBackup,
-  { onProgress, migrations = readMigrations() }: { onProgress?: (table: string) => void; migrations?: Migration[] } = {},
+  {
+    onProgress,
+    migrations = readMigrations(),
+  }: { onProgress?: (table: string) => void; migrations?: Migration[] } = {},
 ): Promise<void> {
   await db.transaction(async (tx) => {
     await tx.execute(sql`lock table ${users}`);
     if ((await tx.select().from(users).limit(1)).length > 0) {
-      throw new OperatorError('Restore needs an empty database, and this one has accounts. Nothing was changed.');
+      throw new OperatorError(
+        'Restore needs an empty database, and this one has accounts. Nothing was changed.',
+      );
     }
-    await tx.execute(sql`drop table ${sql.join(tablesParentsFirst(), sql`, `)}, drizzle.__drizzle_migrations`);
+    await tx.execute(
+      sql`drop table ${sql.join(tablesParentsFirst(), sql`, `)}, drizzle.__drizzle_migrations`,
+    );
     await migrate(tx, migrations.slice(0, version));
 
     const filled = new Set<string>();

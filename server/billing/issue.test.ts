@@ -1,6 +1,14 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { refusal } from '@/tests/support/api-user';
-import { amountsOf, billMonth, changeSessions, draftOf, enroll, enrollPerSession, issueCharge } from '@/tests/support/billing';
+import {
+  amountsOf,
+  billMonth,
+  changeSessions,
+  draftOf,
+  enroll,
+  enrollPerSession,
+  issueCharge,
+} from '@/tests/support/billing';
 import { DEFAULT_TIME, startTestServer } from '@/tests/support/server';
 
 let server;
@@ -28,7 +36,10 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
       { amountCents: 20_000, status: 'open', dueDate: '2027-01-10' },
       { amountCents: 15_000, status: 'open', dueDate: '2027-01-10' },
     ]);
-    expect(await pro.api.charges.preview.query({ month: '2027-01' })).toMatchObject({ drafts: [], billedCount: 2 });
+    expect(await pro.api.charges.preview.query({ month: '2027-01' })).toMatchObject({
+      drafts: [],
+      billedCount: 2,
+    });
   });
 
   test('a retry with the same command id reports what was issued', async () => {
@@ -42,7 +53,9 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
   test('February billed after January and March changes neither', async () => {
     const { client } = await enroll(pro);
     await billMonth(pro, '2027-01');
-    expect(await pro.api.charges.preview.query({ month: '2027-03' })).toMatchObject({ neverBilledMonths: ['2027-02'] });
+    expect(await pro.api.charges.preview.query({ month: '2027-03' })).toMatchObject({
+      neverBilledMonths: ['2027-02'],
+    });
     await billMonth(pro, '2027-03');
     const before = [(await monthOf('2027-01')).items, (await monthOf('2027-03')).items];
     expect(await billMonth(pro, '2027-02')).toMatchObject([{ clientId: client.id, amountCents: 30_000 }]);
@@ -52,23 +65,35 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
 
   test('due day 31 falls back to the last day of a short month', async () => {
     const { client } = await enroll(pro, { dueDay: 31 });
-    const drafts = await Promise.all(['2027-01', '2027-02', '2028-02'].map((month) => draftOf(pro, client, month)));
+    const drafts = await Promise.all(
+      ['2027-01', '2027-02', '2028-02'].map((month) => draftOf(pro, client, month)),
+    );
     expect(drafts.map((draft) => draft.dueDate)).toEqual(['2027-01-31', '2027-02-28', '2028-02-29']);
   });
 
   test('a due day moves on only once it is past in the business zone, and any date can be picked', async () => {
     const { client } = await enroll(pro);
     server.setTime('2027-03-11T01:30:00Z');
-    expect(await draftOf(pro, client, '2027-03')).toMatchObject({ dueDate: '2027-03-10', dueDateMoved: false });
+    expect(await draftOf(pro, client, '2027-03')).toMatchObject({
+      dueDate: '2027-03-10',
+      dueDateMoved: false,
+    });
     server.setTime('2027-03-11T03:00:00Z');
-    expect(await draftOf(pro, client, '2027-03')).toMatchObject({ dueDate: '2027-04-10', dueDateMoved: true });
+    expect(await draftOf(pro, client, '2027-03')).toMatchObject({
+      dueDate: '2027-04-10',
+      dueDateMoved: true,
+    });
     const created = await billMonth(pro, '2027-03', [{ clientId: client.id, dueDate: '2027-03-01' }]);
     expect(created).toMatchObject([{ dueDate: '2027-03-01' }]);
   });
 
   test('a session at 2027-04-01T00:30Z belongs to March', async () => {
     const { client } = await enrollPerSession(pro);
-    const extra = await pro.api.appointments.create.mutate({ clientId: client.id, serviceId: pro.service.id, start: '2027-04-01T00:30:00Z' });
+    const extra = await pro.api.appointments.create.mutate({
+      clientId: client.id,
+      serviceId: pro.service.id,
+      start: '2027-04-01T00:30:00Z',
+    });
     await changeSessions(pro, [extra], 'done');
     expect(amountsOf(await draftOf(pro, client, '2027-03'))).toEqual([18_000]);
     expect(amountsOf(await draftOf(pro, client, '2027-04'))).toEqual([]);
@@ -79,8 +104,12 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
     await changeSessions(pro, sessions.slice(0, 3), 'confirm');
     expect(await draftOf(pro, client, '2027-01')).toMatchObject({ amountCents: 5_997 });
     await pro.api.enrollments.create.mutate({
-      clientId: client.id, serviceId: pro.service.id, slots: [{ weekday: 4, time: '09:00' }],
-      startDate: '2027-01-01', billingType: 'monthly', amountCents: 10_000,
+      clientId: client.id,
+      serviceId: pro.service.id,
+      slots: [{ weekday: 4, time: '09:00' }],
+      startDate: '2027-01-01',
+      billingType: 'monthly',
+      amountCents: 10_000,
     });
     expect(await billMonth(pro, '2027-01')).toMatchObject([{ amountCents: 15_997 }]);
   });
@@ -97,18 +126,28 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
   test('a part month is offered pro rata and billed whole by default', async () => {
     const { client } = await enroll(pro, { startDate: '2027-02-15', amountCents: 40_001 });
     expect(await draftOf(pro, client, '2027-01')).toBeUndefined();
-    expect(await draftOf(pro, client, '2027-02')).toMatchObject({ amountCents: 40_001, proRataCents: 20_001, reasons: ['newClient', 'partMonth'] });
+    expect(await draftOf(pro, client, '2027-02')).toMatchObject({
+      amountCents: 40_001,
+      proRataCents: 20_001,
+      reasons: ['newClient', 'partMonth'],
+    });
   });
 
   test('drafts that need a look come first', async () => {
     await enroll(pro, { name: 'Ana' });
     const { client } = await enroll(pro, { name: 'Bia' });
     const { drafts: january } = await pro.api.charges.preview.query({ month: '2027-01' });
-    await billMonth(pro, '2027-01', january.map(({ clientId }) => ({ clientId, amountCents: clientId === client.id ? 100 : undefined })));
+    await billMonth(
+      pro,
+      '2027-01',
+      january.map(({ clientId }) => ({ clientId, amountCents: clientId === client.id ? 100 : undefined })),
+    );
     await enrollPerSession(pro, { name: 'Caio' });
     const preview = await pro.api.charges.preview.query({ month: '2027-02' });
     expect(preview.drafts.map((draft) => [draft.clientName, draft.reasons])).toEqual([
-      ['Bia', ['amountChanged']], ['Caio', ['zero', 'newClient']], ['Ana', []],
+      ['Bia', ['amountChanged']],
+      ['Caio', ['zero', 'newClient']],
+      ['Ana', []],
     ]);
     expect(preview.monthNotOver).toBe(true);
   });
@@ -118,7 +157,10 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
     const { sessions } = await enrollPerSession(pro);
     const { fingerprint } = await pro.api.charges.preview.query({ month: '2027-01' });
     await changeSessions(pro, sessions.slice(0, 1), 'confirm');
-    expect(await pro.bulk({ month: '2027-01', fingerprint })).toMatchObject({ status: 409, body: { reason: 'previewChanged' } });
+    expect(await pro.bulk({ month: '2027-01', fingerprint })).toMatchObject({
+      status: 409,
+      body: { reason: 'previewChanged' },
+    });
     expect((await monthOf('2027-01')).items).toEqual([]);
   });
 
@@ -129,16 +171,25 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
     const clientId = client.id;
     expect(await statusOf({ clientId }, { clientId: stranger.client.id })).toBe(404);
     expect(await statusOf({ clientId }, { clientId })).toBe(400);
-    for (const amountCents of [-1, 1.5, 100_000_001]) expect(await statusOf({ clientId, amountCents })).toBe(400);
+    for (const amountCents of [-1, 1.5, 100_000_001])
+      expect(await statusOf({ clientId, amountCents })).toBe(400);
     expect(await statusOf({ clientId, dueDate: '2027-02-30' })).toBe(400);
     expect(await statusOf({ clientId, amountCents: 0 })).toBe(409);
     expect((await monthOf('2027-01')).items).toEqual([]);
   });
 
   test('a charge by hand covers an old debt, once a month', async () => {
-    const debt = await issueCharge(pro, { month: '2026-10', amountCents: 55_000, description: 'Aulas antigas' });
-    expect((await pro.api.charges.get.query({ id: debt.id })).lines).toMatchObject([{ description: 'Aulas antigas', amountCents: 55_000 }]);
-    expect(await refusal(issueCharge(pro, { month: '2026-10', clientId: debt.clientId }))).toMatchObject({ status: 409 });
+    const debt = await issueCharge(pro, {
+      month: '2026-10',
+      amountCents: 55_000,
+      description: 'Aulas antigas',
+    });
+    expect((await pro.api.charges.get.query({ id: debt.id })).lines).toMatchObject([
+      { description: 'Aulas antigas', amountCents: 55_000 },
+    ]);
+    expect(await refusal(issueCharge(pro, { month: '2026-10', clientId: debt.clientId }))).toMatchObject({
+      status: 409,
+    });
     expect(await monthOf('2027-01')).toMatchObject({ arrearsCents: 55_000, billedCents: 0 });
   });
 });

@@ -18,7 +18,8 @@ export function syncPath(path: string): void {
 /** Gives a finished file or folder its name, so that after a power cut it is either whole or absent. */
 export function publish(draft: string, path: string): void {
   if (fs.statSync(draft).isDirectory()) {
-    for (const entry of fs.readdirSync(draft, { recursive: true, encoding: 'utf8' })) syncPath(join(draft, entry));
+    for (const entry of fs.readdirSync(draft, { recursive: true, encoding: 'utf8' }))
+      syncPath(join(draft, entry));
   }
   syncPath(draft);
   fs.renameSync(draft, path);

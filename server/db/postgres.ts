@@ -7,7 +7,8 @@ import type { Database, Store } from './store';
 
 const POOL_SIZE = 10;
 
-const drizzleOver = (client: Pool | PoolClient): Database => drizzle({ client, schema, casing: 'snake_case' });
+const drizzleOver = (client: Pool | PoolClient): Database =>
+  drizzle({ client, schema, casing: 'snake_case' });
 
 /** A migrated PostgreSQL. Connections that break are replaced, so service resumes when the database does. */
 export async function openPostgres(connectionString: string): Promise<Store> {

@@ -15,7 +15,10 @@ export interface Listener {
   drain(): Promise<void>;
 }
 
-export async function listen(app: RequestListener, { host, port }: Pick<Config, 'host' | 'port'>): Promise<Listener> {
+export async function listen(
+  app: RequestListener,
+  { host, port }: Pick<Config, 'host' | 'port'>,
+): Promise<Listener> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   await once(server.listen(port, host), 'listening').catch(({ code }: NodeJS.ErrnoException) => {
     throw new OperatorError(

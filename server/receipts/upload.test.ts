@@ -97,8 +97,13 @@ describe('sending', () => {
   });
 
   test('one user can hold only so many uploads open', async () => {
-    const headers = { authorization: `Bearer ${parent.token}`, 'content-type': 'multipart/form-data; boundary=x' };
-    const stalled = Array.from({ length: 13 }, () => request(`${server.url}/receipts`, { method: 'POST', headers }));
+    const headers = {
+      authorization: `Bearer ${parent.token}`,
+      'content-type': 'multipart/form-data; boundary=x',
+    };
+    const stalled = Array.from({ length: 13 }, () =>
+      request(`${server.url}/receipts`, { method: 'POST', headers }),
+    );
     for (const upload of stalled) upload.on('error', () => {}).write('--x\r\n');
     const probe = async (sender) => (await sender.upload([], Buffer.alloc(0))).status;
     await vi.waitFor(async () => expect(await probe(parent)).toBe(429), { timeout: 30_000, interval: 200 });

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, addMonths, daysBetween, monthOf, parseDay, parseWallTime, wallTimeAt, weekdayOf } from './calendar';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  monthOf,
+  parseDay,
+  parseWallTime,
+  wallTimeAt,
+  weekdayOf,
+} from './calendar';
 import { daysLate } from './charge-state';
 import { formatDay, formatDayShort } from './date-format';
 import { defaultDueDate } from './due-date';
@@ -10,22 +19,34 @@ const SAO_PAULO = 'America/Sao_Paulo';
 const seeded = { seed: 20270106, numRuns: 500 };
 const utcDay = (offset) => new Date(Date.UTC(2015, 0, 1 + offset)).toISOString().slice(0, 10);
 const offsets = fc.integer({ min: 0, max: 9_000 });
-const zones = fc.constantFrom(SAO_PAULO, 'America/Manaus', 'Europe/Lisbon', 'Australia/Lord_Howe', 'Asia/Kathmandu');
+const zones = fc.constantFrom(
+  SAO_PAULO,
+  'America/Manaus',
+  'Europe/Lisbon',
+  'Australia/Lord_Howe',
+  'Asia/Kathmandu',
+);
 
-test.each(['10/01/2027', '10/1/27', '10-01-2027', '10.01.2027', '10012027', ' 2027-01-10 '])('reads the day %j', (typed) => {
-  expect(parseDay(typed)).toEqual({ value: '2027-01-10' });
-});
+test.each(['10/01/2027', '10/1/27', '10-01-2027', '10.01.2027', '10012027', ' 2027-01-10 '])(
+  'reads the day %j',
+  (typed) => {
+    expect(parseDay(typed)).toEqual({ value: '2027-01-10' });
+  },
+);
 
 test.each([
-  ['29/02/2027', /não existe/], ['01/13/2027', /não existe/], ['10/01', /como 10\/01\/2027/], ['10/01/1927', /entre 2000 e 2099/],
+  ['29/02/2027', /não existe/],
+  ['01/13/2027', /não existe/],
+  ['10/01', /como 10\/01\/2027/],
+  ['10/01/1927', /entre 2000 e 2099/],
 ])('refuses the day %j, naming the cause', (typed, cause) => {
   expect(parseDay(typed).error).toMatch(cause);
 });
 
 test('reads times as people type them', () => {
-  expect(['14:30', '14h30', '1430', '9h', '9', '930', '14'].map((typed) => parseWallTime(typed).value)).toEqual([
-    '14:30', '14:30', '14:30', '09:00', '09:00', '09:30', '14:00',
-  ]);
+  expect(
+    ['14:30', '14h30', '1430', '9h', '9', '930', '14'].map((typed) => parseWallTime(typed).value),
+  ).toEqual(['14:30', '14:30', '14:30', '09:00', '09:00', '09:30', '14:00']);
   for (const typed of ['24:00', '14:60', '9:5', '']) expect(parseWallTime(typed).error).toMatch(/14:30/);
 });
 
@@ -67,14 +88,24 @@ test('days and months are those of the business', () => {
 
 test('a default due date is the first due day that is neither past nor before its month', () => {
   fc.assert(
-    fc.property(offsets, fc.integer({ min: -3, max: 3 }), fc.integer({ min: 1, max: 31 }), (offset, ahead, dueDay) => {
-      const today = utcDay(offset);
-      const month = addMonths(monthOf(today), ahead);
-      const isDueDay = (day) => Number(day.slice(8)) === dueDay || (Number(day.slice(8)) < dueDay && addDays(day, 1).endsWith('-01'));
-      let expected = `${month}-01`;
-      while (expected < today || !isDueDay(expected)) expected = addDays(expected, 1);
-      expect(defaultDueDate(month, dueDay, today)).toEqual({ dueDate: expected, moved: monthOf(expected) !== month });
-    }),
+    fc.property(
+      offsets,
+      fc.integer({ min: -3, max: 3 }),
+      fc.integer({ min: 1, max: 31 }),
+      (offset, ahead, dueDay) => {
+        const today = utcDay(offset);
+        const month = addMonths(monthOf(today), ahead);
+        const isDueDay = (day) =>
+          Number(day.slice(8)) === dueDay ||
+          (Number(day.slice(8)) < dueDay && addDays(day, 1).endsWith('-01'));
+        let expected = `${month}-01`;
+        while (expected < today || !isDueDay(expected)) expected = addDays(expected, 1);
+        expect(defaultDueDate(month, dueDay, today)).toEqual({
+          dueDate: expected,
+          moved: monthOf(expected) !== month,
+        });
+      },
+    ),
     seeded,
   );
 });

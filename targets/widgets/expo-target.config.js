@@ -8,5 +8,10 @@ module.exports = (config) => ({
   bundleIdentifier: '.widgets',
   deploymentTarget: '17.0',
   entitlements: { 'com.apple.security.application-groups': [config.extra.appGroup] },
-  colors: { $widgetBackground: colors.card, $accent: colors['primary-text'], ink: colors.ink, muted: colors.muted },
+  colors: {
+    $widgetBackground: colors.card,
+    $accent: colors['primary-text'],
+    ink: colors.ink,
+    muted: colors.muted,
+  },
 });

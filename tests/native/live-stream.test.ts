@@ -9,7 +9,8 @@ let close;
 
 /** After its chunks the body neither ends nor fails, even when aborted, as the library's can. */
 function open(chunks, status = 200) {
-  const read = async () => (chunks.length > 0 ? { value: Buffer.from(chunks.shift()) } : new Promise(() => {}));
+  const read = async () =>
+    chunks.length > 0 ? { value: Buffer.from(chunks.shift()) } : new Promise(() => {});
   fetch.mockResolvedValue({ status, ok: status === 200, body: { getReader: () => ({ read }) } });
   close = openLiveStream({ uri: 'http://server.test/live', headers: {}, onChange, onSignedOut });
 }

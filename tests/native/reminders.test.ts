@@ -12,7 +12,17 @@ import { fakeBackend, forgetMemory, storeSignIn } from '../support/fake-backend'
 import { launch } from '../support/fake-device';
 import { network } from '../support/fake-network';
 import { phone } from '../support/fake-notifications';
-import { eventually, march, marchCharge, owingClient, remindersOf, runJobsAt, scheduledTimes, trayBodies, untilScheduled } from '../support/phone-reminders';
+import {
+  eventually,
+  march,
+  marchCharge,
+  owingClient,
+  remindersOf,
+  runJobsAt,
+  scheduledTimes,
+  trayBodies,
+  untilScheduled,
+} from '../support/phone-reminders';
 
 const backend = fakeBackend();
 const { pngFile } = globalThis.requireOutsideJest('./receipt-files.ts');
@@ -44,7 +54,8 @@ function wakeInBackground() {
   return defineTask.mock.lastCall[1]();
 }
 
-const firstFate = async () => (await pro.api.reminders.ofCharge.query({ chargeId: charge.id })).history[0].app;
+const firstFate = async () =>
+  (await pro.api.reminders.ofCharge.query({ chargeId: charge.id })).history[0].app;
 
 beforeEach(async () => {
   ({ pro, client, charge } = await owingClient(backend));
@@ -67,7 +78,12 @@ describe("the phone's own reminders", () => {
     // Due every ninth day, these fill 57 different days.
     for (let n = 1; n < 19; n++) {
       const dueDate = new Date(Date.UTC(2027, 2, 10 + 9 * n)).toISOString().slice(0, 10);
-      await issueCharge(pro, { phone: client.user.phone, name: `Aluno ${n}`, month: dueDate.slice(0, 7), dueDate });
+      await issueCharge(pro, {
+        phone: client.user.phone,
+        name: `Aluno ${n}`,
+        month: dueDate.slice(0, 7),
+        dueDate,
+      });
     }
     await storeSignIn(client);
     await wakeInBackground();
@@ -136,7 +152,8 @@ describe('once, by whichever route comes first', () => {
   test('a lost acknowledgement shows nothing again', async () => {
     await visit();
     await runJobsAt(backend, march(12));
-    network.intercept = (request, deliver) => (request.url.includes('acknowledge') ? Promise.reject(new Error('Lost')) : deliver());
+    network.intercept = (request, deliver) =>
+      request.url.includes('acknowledge') ? Promise.reject(new Error('Lost')) : deliver();
     await wakeInBackground();
     expect(await firstFate()).toBe('waiting');
     network.intercept = undefined;
@@ -199,9 +216,19 @@ test('the local gateway records one installation across launches, and its messag
     await eventually(() => expect(gateway.registrations).toHaveLength(launches));
   }
   const [{ installationId }] = gateway.registrations;
-  expect(gateway.registrations).toEqual(Array(2).fill({ userId: client.user.id, installationId, platform: Platform.OS }));
+  expect(gateway.registrations).toEqual(
+    Array(2).fill({ userId: client.user.id, installationId, platform: Platform.OS }),
+  );
 
-  await gateway.emit({ id: 'a', key: 'a', kind: 'chargeIssued', mode: 'client', chargeIds: [], title: 'Teste', body: 'Olá' });
+  await gateway.emit({
+    id: 'a',
+    key: 'a',
+    kind: 'chargeIssued',
+    mode: 'client',
+    chargeIds: [],
+    title: 'Teste',
+    body: 'Olá',
+  });
   expect(trayBodies()).toEqual(['Olá']);
   await signOut();
   expect(phone.tray).toEqual([]);

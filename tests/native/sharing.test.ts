@@ -24,7 +24,10 @@ it('shares the latest text under its name, byte order mark included', async () =
 });
 
 it('shares a printed PDF under a readable name, also a second time', async () => {
-  printToFileAsync.mockImplementation(async ({ html }) => ({ uri: cached('Print/1.pdf', html), numberOfPages: 1 }));
+  printToFileAsync.mockImplementation(async ({ html }) => ({
+    uri: cached('Print/1.pdf', html),
+    numberOfPages: 1,
+  }));
   await sharePdf({ html: 'first', fileName: 'Extrato Ana/Bia.pdf' });
   await sharePdf({ html: 'second', fileName: 'Extrato Ana/Bia.pdf' });
 

@@ -13,10 +13,15 @@ import { eventually, scratchFolder, startServerProcess } from '@/tests/support/s
 
 const folder = scratchFolder();
 
-const npm = (args, cwd) => execFileSync('npm', args, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
+const npm = (args, cwd) =>
+  execFileSync('npm', args, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
 
 const SOURCES = {
-  tarball: () => join(folder, npm(['pack', '--silent', '--pack-destination', folder], packageRoot).trim().split('\n').at(-1)),
+  tarball: () =>
+    join(
+      folder,
+      npm(['pack', '--silent', '--pack-destination', folder], packageRoot).trim().split('\n').at(-1),
+    ),
   git: () => `git+${pathToFileURL(packageRoot)}`,
 };
 
@@ -30,7 +35,9 @@ async function runLoop(command, dataDir) {
     await enroll(pro, { phone: payer.user.phone });
     const [charge] = await billMonth(pro, '2027-01');
     await sendReceipt(payer, charge, pdfFile(receiptLines({ amount: '300,00' })));
-    const reading = await eventually(async () => (await pro.api.charges.get.query({ id: charge.id })).receipts[0].reading);
+    const reading = await eventually(
+      async () => (await pro.api.charges.get.query({ id: charge.id })).receipts[0].reading,
+    );
     assert.equal(reading.amountCents, 30_000);
     assert.equal((await pro.api.charges.markPaid.mutate({ id: charge.id })).status, 'paid');
   } finally {
@@ -44,7 +51,8 @@ async function main() {
     const home = join(folder, name);
     mkdirSync(home);
     npm(['install', '--prefix', home, '--no-audit', '--no-fund', SOURCES[name]()], home);
-    for (const toolchain of ['expo', 'react-native', 'metro']) assert.ok(!existsSync(join(home, 'node_modules', toolchain)));
+    for (const toolchain of ['expo', 'react-native', 'metro'])
+      assert.ok(!existsSync(join(home, 'node_modules', toolchain)));
     await runLoop(join(home, 'node_modules/.bin/mescerto'), join(home, 'data'));
     console.log(`Installed from ${name}: the web app is served and the billing loop runs.`);
   }

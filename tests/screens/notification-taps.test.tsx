@@ -6,14 +6,23 @@ import { syncMessagesInBackground } from '@/lib/push/background-sync';
 import { modeOf, useSessionStore } from '@/lib/session';
 import { forgetMemory, storeSignIn } from '../support/fake-backend';
 import { phone } from '../support/fake-notifications';
-import { eventually, march, marchCharge, owingClient, remindersOf, runJobsAt } from '../support/phone-reminders';
+import {
+  eventually,
+  march,
+  marchCharge,
+  owingClient,
+  remindersOf,
+  runJobsAt,
+} from '../support/phone-reminders';
 import { fakeBackend, renderApp, renderScreen } from '../support/render-app';
 
 const backend = fakeBackend();
 const { pngFile } = globalThis.requireOutsideJest('./receipt-files.ts');
 
 const untilAt = (pathname, mode) =>
-  eventually(() => expect([store.getRouteInfo().pathname, modeOf(useSessionStore.getState())]).toEqual([pathname, mode]));
+  eventually(() =>
+    expect([store.getRouteInfo().pathname, modeOf(useSessionStore.getState())]).toEqual([pathname, mode]),
+  );
 
 /** A professional who also owes another one. */
 async function onBothSides() {

@@ -23,9 +23,16 @@ test('--help and --version answer', async () => {
 });
 
 test.each([
-  ['PORT', 'eighty'], ['DATABASE_URL', 'mysql://db'], ['SMS_URL', 'gateway'], ['SMS_BODY', '{}'], ['TRUST_PROXY', 'yes'],
+  ['PORT', 'eighty'],
+  ['DATABASE_URL', 'mysql://db'],
+  ['SMS_URL', 'gateway'],
+  ['SMS_BODY', '{}'],
+  ['TRUST_PROXY', 'yes'],
 ])('a bad %s stops the start by name', async (name, value) => {
-  expect(await mescerto(['serve'], { DATA_DIR: join(folder, 'unused'), [name]: value })).toEqual({ status: 1, output: expect.stringContaining(name) });
+  expect(await mescerto(['serve'], { DATA_DIR: join(folder, 'unused'), [name]: value })).toEqual({
+    status: 1,
+    output: expect.stringContaining(name),
+  });
 });
 
 test('the embedded server is private and alone, finishes requests at SIGTERM, and its backup restores', async () => {
@@ -35,21 +42,41 @@ test('the embedded server is private and alone, finishes requests at SIGTERM, an
   const charge = await issueCharge(pro);
   const receipt = await sendReceipt(pro, charge);
   const { body: file } = await pro.http('GET', receipt.fileUrl);
-  expect(await mescerto(['serve'], settings)).toEqual({ status: 1, output: expect.stringContaining('Another Mês Certo') });
+  expect(await mescerto(['serve'], settings)).toEqual({
+    status: 1,
+    output: expect.stringContaining('Another Mês Certo'),
+  });
 
-  const headers = { authorization: `Bearer ${pro.token}`, 'content-type': 'application/json', expect: '100-continue' };
+  const headers = {
+    authorization: `Bearer ${pro.token}`,
+    'content-type': 'application/json',
+    expect: '100-continue',
+  };
   const underWay = request(`${server.url}/trpc/charges.markPaid`, { method: 'POST', headers });
   await new Promise((resolve) => underWay.on('continue', resolve));
   const stopped = server.stop();
-  await eventually(() => fetch(`${server.url}/health`).then(() => false, () => true));
-  const answer = await new Promise((resolve) => underWay.end(JSON.stringify({ id: charge.id })).on('response', resolve));
+  await eventually(() =>
+    fetch(`${server.url}/health`).then(
+      () => false,
+      () => true,
+    ),
+  );
+  const answer = await new Promise((resolve) =>
+    underWay.end(JSON.stringify({ id: charge.id })).on('response', resolve),
+  );
   expect([answer.resume().statusCode, await stopped]).toEqual([200, 0]);
   expect(server.output()).not.toContain(pro.token);
 
   let backup = join(folder, 'embedded.backup');
-  expect(await mescerto(['backup', backup], settings)).toMatchObject({ status: 0, output: expect.stringContaining('receipt_files') });
+  expect(await mescerto(['backup', backup], settings)).toMatchObject({
+    status: 0,
+    output: expect.stringContaining('receipt_files'),
+  });
   expect([settings.DATA_DIR, backup].map((path) => statSync(path).mode & 0o077)).toEqual([0, 0]);
-  expect(await mescerto(['restore', backup], settings)).toMatchObject({ status: 1, output: expect.stringContaining('empty') });
+  expect(await mescerto(['restore', backup], settings)).toMatchObject({
+    status: 1,
+    output: expect.stringContaining('empty'),
+  });
 
   if (postgresUrl) {
     const database = await createPostgresDatabase();
@@ -64,11 +91,17 @@ test('the embedded server is private and alone, finishes requests at SIGTERM, an
   expect(await restored.api.charges.get.query({ id: charge.id })).toMatchObject({ status: 'paid' });
   expect((await restored.http('GET', receipt.fileUrl)).body).toEqual(file);
   expect((await restored.api.charges.revert.mutate({ id: charge.id })).status).toBe('open');
-  await eventually(() => readdirSync(moved.DATA_DIR, { recursive: true }).some((name) => /daily-.*backup$/.test(name)));
+  await eventually(() =>
+    readdirSync(moved.DATA_DIR, { recursive: true }).some((name) => /daily-.*backup$/.test(name)),
+  );
 }, 300_000);
 
 test('--demo has a folder of its own, names who to sign in as, and ignores the database and the gateway', async () => {
-  const settings = { DATA_DIR: join(folder, 'real'), DATABASE_URL: 'not a database', SMS_URL: 'not a gateway' };
+  const settings = {
+    DATA_DIR: join(folder, 'real'),
+    DATABASE_URL: 'not a database',
+    SMS_URL: 'not a gateway',
+  };
   const server = await started(settings, { args: ['--demo'] });
   expect(server.output()).toContain('Sign in with (11) 90000-0001');
   expect(readdirSync(settings.DATA_DIR)).toEqual(['demo']);

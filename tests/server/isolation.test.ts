@@ -3,14 +3,30 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { createApp } from '@/server/http/app';
 import { apiUser } from '../support/api-user';
-import { CALLS, ENDS_OR_STREAMS, everyRow, furnishedBusiness, makeCall, PRIVATE_NOTE, procedures } from '../support/every-call';
+import {
+  CALLS,
+  ENDS_OR_STREAMS,
+  everyRow,
+  furnishedBusiness,
+  makeCall,
+  PRIVATE_NOTE,
+  procedures,
+} from '../support/every-call';
 import { startTestServer } from '../support/server';
 
 const PUBLIC = ['GET /health', 'POST /auth/sms/request', 'POST /auth/sms/verify'];
 
 const LINKED_CLIENT_MAY = [
-  'appointments.suggest', 'appointments.change', 'appointments.reschedule', 'charges.get', 'charges.statement',
-  'GET /receipts/:id/file', 'POST /receipts', 'receipts.withdraw', 'reminders.ofCharge', 'clients.disown',
+  'appointments.suggest',
+  'appointments.change',
+  'appointments.reschedule',
+  'charges.get',
+  'charges.statement',
+  'GET /receipts/:id/file',
+  'POST /receipts',
+  'receipts.withdraw',
+  'reminders.ofCharge',
+  'clients.disown',
 ];
 
 /** A message may be withdrawn while a device still names it, so these pass over ids that are not the caller's. */
@@ -53,13 +69,19 @@ async function expectNoChange(work) {
 test('the walk knows every procedure, route and id field', async () => {
   const routesOf = (stack) =>
     stack.flatMap(({ route, handle }) =>
-      route ? Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`) : routesOf(handle.stack ?? []),
+      route
+        ? Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`)
+        : routesOf(handle.stack ?? []),
     );
-  const routes = routesOf((await createApp(server.runtime)).router.stack).filter((route) => !route.includes('*'));
+  const routes = routesOf((await createApp(server.runtime)).router.stack).filter(
+    (route) => !route.includes('*'),
+  );
   expect(Object.keys(CALLS).sort()).toEqual([...Object.keys(procedures), ...routes].sort());
 
   for (const [name, { _def }] of Object.entries(procedures)) {
-    const schema = JSON.stringify(_def.inputs.map((input) => z.toJSONSchema(input, { io: 'input', unrepresentable: 'any' })));
+    const schema = JSON.stringify(
+      _def.inputs.map((input) => z.toJSONSchema(input, { io: 'input', unrepresentable: 'any' })),
+    );
     const idFields = (schema.match(/"(ids?|\w+Ids?)":/g) ?? []).filter((field) => field !== '"commandId":');
     for (const field of idFields) expect(JSON.stringify(CALLS[name](victim.ids)), name).toContain(field);
   }
@@ -116,7 +138,10 @@ test('calls without ids show a caller nothing of another business', async () => 
 });
 
 test('nothing that the linked client may call holds a note', async () => {
-  for (const name of [...signedInCalls.filter((each) => !callsWithIds.includes(each)), ...LINKED_CLIENT_MAY]) {
+  for (const name of [
+    ...signedInCalls.filter((each) => !callsWithIds.includes(each)),
+    ...LINKED_CLIENT_MAY,
+  ]) {
     const { text } = await makeCall(victim.payer, name, CALLS[name](victim.ids));
     expect.soft(text, name).not.toContain(PRIVATE_NOTE);
   }

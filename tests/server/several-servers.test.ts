@@ -9,11 +9,22 @@ import { sendReceipt } from '../support/receipts';
 import { eventually, startServerProcess } from '../support/server-process';
 
 // These servers read the real clock, so the business goes to a zone where it is midday now.
-const ZONES = ['Pacific/Honolulu', 'America/Denver', 'America/Sao_Paulo', 'Europe/Athens', 'Asia/Dhaka', 'Australia/Brisbane', 'Pacific/Auckland'];
-const timeZone = ZONES.find((zone) => timeIn(new Date(), zone) >= '10:00' && timeIn(new Date(), zone) < '18:00');
+const ZONES = [
+  'Pacific/Honolulu',
+  'America/Denver',
+  'America/Sao_Paulo',
+  'Europe/Athens',
+  'Asia/Dhaka',
+  'Australia/Brisbane',
+  'Pacific/Auckland',
+];
+const timeZone = ZONES.find(
+  (zone) => timeIn(new Date(), zone) >= '10:00' && timeIn(new Date(), zone) < '18:00',
+);
 const today = dayIn(new Date(), timeZone);
 
-const succeeded = async (calls) => (await Promise.allSettled(calls)).filter(({ status }) => status === 'fulfilled').length;
+const succeeded = async (calls) =>
+  (await Promise.allSettled(calls)).filter(({ status }) => status === 'fulfilled').length;
 
 describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
   let database;
@@ -41,10 +52,22 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
     const [charge] = bulks.find(({ status }) => status === 200).body.created;
     const receipt = await sendReceipt(payer, charge);
     expect((await pro.http('GET', receipt.fileUrl)).status).toBe(200);
-    expect(await succeeded(onBoth(pro, ({ api }) => api.charges.markPaid.mutate({ id: charge.id, amountCents: 100, receiptId: receipt.id })))).toBe(1);
+    expect(
+      await succeeded(
+        onBoth(pro, ({ api }) =>
+          api.charges.markPaid.mutate({ id: charge.id, amountCents: 100, receiptId: receipt.id }),
+        ),
+      ),
+    ).toBe(1);
 
-    const booking = (index) => ({ clientId: client.id, serviceId: pro.service.id, start: `${addDays(today, 3)}T15:${index * 3}0:00Z` });
-    expect(await succeeded(onBoth(pro, ({ api }, index) => api.appointments.create.mutate(booking(index))))).toBe(1);
+    const booking = (index) => ({
+      clientId: client.id,
+      serviceId: pro.service.id,
+      start: `${addDays(today, 3)}T15:${index * 3}0:00Z`,
+    });
+    expect(
+      await succeeded(onBoth(pro, ({ api }, index) => api.appointments.create.mutate(booking(index)))),
+    ).toBe(1);
   });
 
   test('a change made on one reaches a live stream on the other', async () => {
@@ -66,7 +89,10 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
 
   test('one is killed while issuing, and a retry on the other bills once', async () => {
     const request = { month: addMonths(monthOf(today), 7), commandId: 'killed-while-issuing' };
-    const lost = servers[0].as(pro).bulk(request).catch(() => {});
+    const lost = servers[0]
+      .as(pro)
+      .bulk(request)
+      .catch(() => {});
     await servers[1].as(pro).api.account.me.query();
     await Promise.all([servers[0].stop('SIGKILL'), lost]);
     const survivor = servers[1].as(pro);
@@ -85,7 +111,9 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
       near.pipe(far).pipe(near);
     }).listen(0, '127.0.0.1');
     await once(relay, 'listening');
-    const server = await startServerProcess({ DATABASE_URL: Object.assign(new URL(target), { host: `127.0.0.1:${relay.address().port}` }).href });
+    const server = await startServerProcess({
+      DATABASE_URL: Object.assign(new URL(target), { host: `127.0.0.1:${relay.address().port}` }).href,
+    });
     onTestFinished(() => server.stop('SIGKILL').then(() => relay.close()));
     const session = server.as(pro);
     const month = addMonths(monthOf(today), 8);

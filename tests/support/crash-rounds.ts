@@ -29,12 +29,16 @@ async function work(pro, books, file) {
 export async function verifyBooks(pro, books) {
   for (const month of books.months) {
     const { counts, billedCents, items } = await pro.api.charges.month.query({ month });
-    assert.ok(counts.all === CLIENTS || (counts.all === 0 && !books.issued.has(month)), `${month} is half issued or lost`);
+    assert.ok(
+      counts.all === CLIENTS || (counts.all === 0 && !books.issued.has(month)),
+      `${month} is half issued or lost`,
+    );
     assert.equal(billedCents, counts.all * 30_000);
     for (const charge of items) {
       assert.equal(charge.status === 'underReview', charge.pendingReceipt !== null);
       if (books.paid.has(charge.id)) assert.equal(charge.status, 'paid');
-      if (books.receipts.has(charge.id)) assert.equal((await pro.http('GET', books.receipts.get(charge.id))).status, 200);
+      if (books.receipts.has(charge.id))
+        assert.equal((await pro.http('GET', books.receipts.get(charge.id))).status, 200);
     }
   }
 }
@@ -51,7 +55,11 @@ export async function crashRounds(settings, rounds, report = () => {}) {
   let server = await startServerProcess(settings);
   try {
     const { pro, books, work: keepWorking } = await openBooks(server);
-    const delays = fc.sample(fc.integer({ min: 20, max: 1_500 }), { seed: 20270106, numRuns: rounds, unbiased: true });
+    const delays = fc.sample(fc.integer({ min: 20, max: 1_500 }), {
+      seed: 20270106,
+      numRuns: rounds,
+      unbiased: true,
+    });
     for (const [round, delay] of delays.entries()) {
       const interrupted = keepWorking(server.as(pro)).catch((error) => error);
       await sleep(delay);
@@ -60,7 +68,9 @@ export async function crashRounds(settings, rounds, report = () => {}) {
       if (error instanceof assert.AssertionError || error.data) throw error;
       server = await startServerProcess(settings);
       await verifyBooks(server.as(pro), books);
-      report(`Kill ${round + 1}: ${books.issued.size} months, ${books.receipts.size} receipts and ${books.paid.size} approvals are whole`);
+      report(
+        `Kill ${round + 1}: ${books.issued.size} months, ${books.receipts.size} receipts and ${books.paid.size} approvals are whole`,
+      );
     }
     return books;
   } finally {

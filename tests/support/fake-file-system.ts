@@ -6,7 +6,9 @@ export const disk = network.files;
 const folders = new Set();
 
 const join = (parts) =>
-  parts.map((part, index) => part.uri ?? (index ? encodeURI(part) : part)).reduce((base, name) => `${base.replace(/\/$/, '')}/${name}`);
+  parts
+    .map((part, index) => part.uri ?? (index ? encodeURI(part) : part))
+    .reduce((base, name) => `${base.replace(/\/$/, '')}/${name}`);
 
 export class File {
   constructor(...parts) {

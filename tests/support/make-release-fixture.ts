@@ -14,8 +14,14 @@ async function main() {
   const { pro, ids } = await furnishedBusiness(server);
   mkdirSync(folder, { recursive: true });
   await backUp(server.db, join(folder, 'small.backup'));
-  cpSync(migrationsFolder, join(folder, 'migrations'), { recursive: true, filter: (path) => !path.endsWith('snapshot.json') });
-  writeFileSync(join(folder, 'contents.json'), `${JSON.stringify({ phone: pro.user.phone, ids }, null, 2)}\n`);
+  cpSync(migrationsFolder, join(folder, 'migrations'), {
+    recursive: true,
+    filter: (path) => !path.endsWith('snapshot.json'),
+  });
+  writeFileSync(
+    join(folder, 'contents.json'),
+    `${JSON.stringify({ phone: pro.user.phone, ids }, null, 2)}\n`,
+  );
   await server.close();
 }
 

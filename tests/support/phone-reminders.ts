@@ -1,7 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { phone } from './fake-notifications';
 
-export const { march, marchCharge, owingClient, runJobsAt, remindersOf } = globalThis.requireOutsideJest('./reminders.ts');
+export const { march, marchCharge, owingClient, runJobsAt, remindersOf } =
+  globalThis.requireOutsideJest('./reminders.ts');
 
 export const eventually = (check) => waitFor(check, { timeout: 20_000 });
 

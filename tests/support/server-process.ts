@@ -34,11 +34,15 @@ export async function eventually(check, limitMs = 90_000) {
 let phones = 0;
 
 /** The built server as a process of its own, with sign-in codes read from its terminal. */
-export async function startServerProcess(settings, { args = [], command = [process.execPath, builtCli] } = {}) {
+export async function startServerProcess(
+  settings,
+  { args = [], command = [process.execPath, builtCli] } = {},
+) {
   const child = spawn(command[0], [...command.slice(1), 'serve', ...args], { env: environment(settings) });
   const exited = once(child, 'exit').then(([status, signal]) => status ?? signal);
   let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', (text) => (output += text));
+  for (const stream of [child.stdout, child.stderr])
+    stream.setEncoding('utf8').on('data', (text) => (output += text));
 
   const url = await eventually(() => {
     if (child.exitCode !== null) throw new Error(`The server exited:\n${output}`);
@@ -64,8 +68,16 @@ export async function startServerProcess(settings, { args = [], command = [proce
     async professional() {
       const session = await signIn();
       const { api } = session;
-      const business = await api.business.create.mutate({ name: 'Estúdio', defaultDurationMin: 60, paymentInstructions: 'Pix' });
-      return { ...session, business, service: await api.services.create.mutate({ name: 'Inglês', durationMin: 60, priceCents: 9_000 }) };
+      const business = await api.business.create.mutate({
+        name: 'Estúdio',
+        defaultDurationMin: 60,
+        paymentInstructions: 'Pix',
+      });
+      return {
+        ...session,
+        business,
+        service: await api.services.create.mutate({ name: 'Inglês', durationMin: 60, priceCents: 9_000 }),
+      };
     },
 
     /** Answers the exit status, or the signal that ended it. */

@@ -26,7 +26,16 @@ function bound(Box: ComponentType<TypedInputProps>): TextFieldComponent {
   return function Field({ form, name, ...props }) {
     const { field, fieldState } = useController({ control: form.control, name });
     const { ref, value, onChange, onBlur } = field;
-    return <Box ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} {...props} />;
+    return (
+      <Box
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        error={fieldState.error?.message}
+        {...props}
+      />
+    );
   };
 }
 
@@ -51,7 +60,9 @@ export function SelectField<Typed extends FieldValues, Values>({
   name,
   onChange,
   ...props
-}: Bound<Typed, Values> & Omit<SelectProps, 'value' | 'onChange'> & Partial<Pick<SelectProps, 'onChange'>>): ReactElement {
+}: Bound<Typed, Values> &
+  Omit<SelectProps, 'value' | 'onChange'> &
+  Partial<Pick<SelectProps, 'onChange'>>): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <Select
@@ -72,7 +83,11 @@ export function ChoiceField<Typed extends FieldValues, Values>({
   label,
   hint,
   options,
-}: Bound<Typed, Values> & { label: string; hint?: string; options: readonly Option<string>[] }): ReactElement {
+}: Bound<Typed, Values> & {
+  label: string;
+  hint?: string;
+  options: readonly Option<string>[];
+}): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
@@ -82,7 +97,11 @@ export function ChoiceField<Typed extends FieldValues, Values>({
 }
 
 /** The refusal that names no field. FormScreen shows it by itself; a form in a sheet places it. */
-export function FormError<Typed extends FieldValues, Values>({ form }: { form: FormLike<Typed, Values> }): ReactElement | null {
+export function FormError<Typed extends FieldValues, Values>({
+  form,
+}: {
+  form: FormLike<Typed, Values>;
+}): ReactElement | null {
   const message = useFormState({ control: form.control }).errors.root?.message;
   return message ? <Notice tone="error" title={message} /> : null;
 }

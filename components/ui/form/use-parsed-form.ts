@@ -1,4 +1,11 @@
-import { useForm, type DefaultValues, type FieldErrors, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { Parsed } from '@shared/domain/parsed';
 
 /** A field without a parser passes as it is. A parser gets only its own field's value. */
@@ -19,18 +26,10 @@ export interface ParsedForm<Typed extends FieldValues, Values> extends UseFormRe
   submit: (save: (values: Values) => unknown) => () => void;
 }
 
-/** An error that a form shows beside one field, for a rule that spans several. */
-export class FieldRefusal extends Error {
-  constructor(
-    message: string,
-    readonly field: string,
-  ) {
-    super(message);
-  }
-}
-
 /** Lets a field stay empty, as null. */
-export function optional<Value>(parse: (typed: string) => Parsed<Value>): (typed: string) => Parsed<Value | null> {
+export function optional<Value>(
+  parse: (typed: string) => Parsed<Value>,
+): (typed: string) => Parsed<Value | null> {
   return (typed) => (typed.trim() ? parse(typed) : { value: null });
 }
 

@@ -7,19 +7,15 @@ const ID = 'E12345678202701061200aB3dE5gH7jK';
 
 /** Lines are split at " / " and columns at " | ". */
 function read(page, exact = true) {
-  const fragments = page
-    .split(' / ')
-    .flatMap((line, row) =>
-      line
-        .split(' | ')
-        .map((text, column) => ({
-          text,
-          left: column * 400,
-          right: column * 400 + text.length * 6,
-          top: row * 20,
-          bottom: row * 20 + 12,
-        })),
-    );
+  const fragments = page.split(' / ').flatMap((line, row) =>
+    line.split(' | ').map((text, column) => ({
+      text,
+      left: column * 400,
+      right: column * 400 + text.length * 6,
+      top: row * 20,
+      bottom: row * 20 + 12,
+    })),
+  );
   return interpret(fragments, exact);
 }
 
