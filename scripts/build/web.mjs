@@ -42,7 +42,9 @@ export const web = {
   async build() {
     // Built aside, so that a failed build leaves the last one in place.
     const draft = 'dist/web-draft';
-    await expo(['export', '--platform', 'web', '--output-dir', draft], { NODE_ENV: 'production' });
+    // Without a team, the widget's plugin warns about iOS builds even here.
+    const settings = { NODE_ENV: 'production', APPLE_TEAM_ID: 'unused' };
+    await expo(['export', '--platform', 'web', '--output-dir', draft], settings);
     const files = readdirSync(draft, { recursive: true }).filter((file) => COMPRESSIBLE.test(file));
     await Promise.all(files.map((file) => precompress(join(draft, file))));
     rmSync('dist/web', { recursive: true, force: true });
