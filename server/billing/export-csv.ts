@@ -31,7 +31,7 @@ export async function chargesCsv({ db, business }: Owner, period: string): Promi
 
   const records = rows.map((charge): Record<(typeof COLUMNS)[number], string> => ({
     month: formatMonth(charge.month),
-    client: charge.client.deletedAt ? t('charges.csv.removedClient') : charge.client.name,
+    client: charge.client.deletedAt ? t('common.removedClient') : charge.client.name,
     phone: charge.client.deletedAt ? '' : formatPhone(charge.client.phone),
     dueDate: formatDay(charge.dueDate),
     status: t(`charges.csv.statuses.${charge.status}`),

@@ -56,7 +56,6 @@ export const charges = {
     paid: 'Pago',
     balance: 'Saldo',
     paidOn: 'Último pagamento',
-    removedClient: 'Cliente removido',
     statuses: {
       open: 'Em aberto',
       underReview: 'Em análise',
