@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/use-today';
 import { dayInMonth, monthOf } from '@shared/domain/calendar';
 import { formatDayShort } from '@shared/domain/date-format';
 import { plannedReminderDays } from '@shared/domain/reminder-dates';
-import { reminderSms, reminderText } from '@shared/domain/reminder-text';
+import { reminderBody, reminderSms, reminderTitle } from '@shared/domain/reminder-text';
 
 const EXAMPLE_CENTS = 30_000;
 
@@ -32,7 +32,6 @@ export function ReminderExample({ daysAfterDue, withSms }: ReminderExampleProps)
   const [first = '', second = '', third = ''] = plannedReminderDays(charge.dueDate, daysAfterDue ?? 0).map(
     formatDayShort,
   );
-  const { title, body } = reminderText(name, [charge], today);
   return (
     <>
       {daysAfterDue !== undefined && (
@@ -43,8 +42,8 @@ export function ReminderExample({ daysAfterDue, withSms }: ReminderExampleProps)
       )}
       <SectionLabel>{t('messages.settings.example')}</SectionLabel>
       <Card className="gap-1">
-        <Text variant="row">{title}</Text>
-        <Text>{body}</Text>
+        <Text variant="row">{reminderTitle(name)}</Text>
+        <Text>{reminderBody([charge], today)}</Text>
       </Card>
       {withSms && (
         <>

@@ -29,7 +29,8 @@ function write({ response }: Stream, event: string): void {
 export async function liveRoutes(runtime: Runtime): Promise<Router> {
   const { store, stopping, log } = runtime;
   const streamsByUser = new Map<string, Set<Stream>>();
-  const everyStream = (): Stream[] => [...streamsByUser.values()].flatMap((streams) => [...streams]);
+  const streamsOf = (userId: string): Stream[] => [...(streamsByUser.get(userId) ?? [])];
+  const everyStream = (): Stream[] => [...streamsByUser.keys()].flatMap(streamsOf);
 
   async function sendWhileSignedIn(streams: Stream[], event: string): Promise<void> {
     const tokenHashes = streams.map((stream) => stream.tokenHash);
@@ -53,8 +54,8 @@ export async function liveRoutes(runtime: Runtime): Promise<Router> {
   }
 
   // An empty notice says that the listener was away, and anyone may have missed a change.
-  await store.listen(CHANGES_CHANNEL, (userId) =>
-    send(userId ? [...(streamsByUser.get(userId) ?? [])] : everyStream(), CHANGE),
+  await store.listen(CHANGES_CHANNEL, (userIds) =>
+    send(userIds ? userIds.split(' ').flatMap(streamsOf) : everyStream(), CHANGE),
   );
   const heartbeat = setInterval(() => send(everyStream(), HEARTBEAT), LIVE_HEARTBEAT_MS);
   stopping.addEventListener('abort', () => {

@@ -3,13 +3,14 @@ import { alias } from 'drizzle-orm/pg-core';
 import { businesses, charges, clients, reminders, type Charge } from '@/drizzle/schema';
 import { addDays, type Day } from '@shared/domain/calendar';
 import { isReminderHour, REMINDER_COUNT, REMINDER_INTERVAL_DAYS } from '@shared/domain/reminder-dates';
+import type { OwedCharge } from '@shared/domain/reminder-text';
 import { dayIn, startOfDay } from '@shared/domain/zone';
 import type { BusinessWrite } from '../business-write';
 import type { Database } from '../db/store';
 
 /** A charge with the person who would be reminded of it. */
-export interface Candidate {
-  charge: Charge;
+export interface Candidate
+  extends OwedCharge, Pick<Charge, 'id' | 'clientId' | 'lastReminderAt' | 'remindersSent'> {
   phone: string;
   userId: string | null;
 }
@@ -92,7 +93,17 @@ export function findCandidates(
   where: SQL | undefined,
 ): Promise<Candidate[]> {
   return tx
-    .select({ charge: charges, phone: clients.phone, userId: clients.linkedUserId })
+    .select({
+      id: charges.id,
+      clientId: charges.clientId,
+      month: charges.month,
+      dueDate: charges.dueDate,
+      balanceCents: sql<number>`${charges.amountCents} - ${charges.paidCents}`,
+      lastReminderAt: charges.lastReminderAt,
+      remindersSent: charges.remindersSent,
+      phone: clients.phone,
+      userId: clients.linkedUserId,
+    })
     .from(charges)
     .innerJoin(businesses, eq(businesses.id, charges.businessId))
     .innerJoin(clients, eq(clients.id, charges.clientId))

@@ -7,7 +7,7 @@ import { groupBy, only } from '../db/rows';
 import type { Runtime } from '../runtime';
 import { announceChange } from './announce';
 import type { Candidate } from './reminder-candidates';
-import { logReminders, owedIn, unlogReminder } from './reminder-log';
+import { logReminders, unlogReminder } from './reminder-log';
 import { SmsFailure, type Sms, type SmsFailureKind } from './sms-sender';
 
 export const DAY_MS = 86_400_000;
@@ -55,7 +55,7 @@ export async function claimText(
   await tx.update(reminders).set({ sms: 'unconfirmed', smsAt: now }).where(eq(reminders.id, id));
   return {
     businessId: business.id,
-    sms: { id, to: only(covered).phone, text: reminderSms(business.name, owedIn(covered), today) },
+    sms: { id, to: only(covered).phone, text: reminderSms(business.name, covered, today) },
     release: (later) =>
       later.tx.update(reminders).set({ sms: null, smsAt: null }).where(eq(reminders.id, id)),
   };

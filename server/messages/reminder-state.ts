@@ -1,7 +1,7 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { businesses, charges, clients, messages, remindedCharges, reminders } from '@/drizzle/schema';
 import { addDays, type Day } from '@shared/domain/calendar';
-import { chargeAllows } from '@shared/domain/charge-state';
+import { balanceOf, chargeAllows } from '@shared/domain/charge-state';
 import { isPaused, upcomingReminderDays } from '@shared/domain/reminder-dates';
 import { dayIn, startOfDay } from '@shared/domain/zone';
 import type { BusinessWrite } from '../business-write';
@@ -62,7 +62,8 @@ export async function reminderStateOf(
     [remindedToday, 'remindedToday'],
   ];
   return {
-    charge,
+    ...charge,
+    balanceCents: balanceOf(charge),
     phone,
     userId,
     channel,

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import { messages } from '@/drizzle/schema';
 import type { Mode } from '@shared/domain/business';
 import type { MessageKind } from '@shared/domain/message';
 import type { BusinessWrite } from '../business-write';
-import { insertMany } from '../db/rows';
 import { announceChange } from './announce';
 
 export interface Outgoing {
@@ -26,24 +25,16 @@ export async function sendMessages(
   { tx, business, now }: BusinessWrite,
   outgoing: Outgoing[],
 ): Promise<void> {
-  const rows = outgoing.flatMap(
-    ({ id = randomUUID(), userId, chargeIds = [], appointmentId = null, clientId = null, ...text }) =>
-      userId
-        ? [
-            {
-              ...text,
-              id,
-              userId,
-              chargeIds,
-              appointmentId,
-              clientId,
-              businessId: business.id,
-              createdAt: now,
-            },
-          ]
-        : [],
-  );
-  await insertMany(tx, messages, rows);
+  const rows = outgoing.filter((message) => message.userId);
+  if (rows.length === 0) return;
+  await tx.execute(sql`
+    insert into ${messages}
+      (id, user_id, business_id, kind, mode, title, body, charge_ids, appointment_id, client_id, created_at)
+    select coalesce(id, gen_random_uuid()), "userId", ${business.id}::uuid, kind, mode, title, body,
+      coalesce("chargeIds", '{}'), "appointmentId", "clientId", ${now.toISOString()}::timestamptz
+    from json_to_recordset(${JSON.stringify(rows)}::text::json) as given(
+      id uuid, "userId" uuid, kind text, mode text, title text, body text,
+      "chargeIds" uuid[], "appointmentId" uuid, "clientId" uuid)`);
   await announceChange(
     tx,
     rows.map((row) => row.userId),

@@ -2,7 +2,7 @@ import { and, arrayOverlaps, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import { charges, clients, messages, remindedCharges, reminders } from '@/drizzle/schema';
 import { balanceOf, chargeAllows } from '@shared/domain/charge-state';
 import { isPaused } from '@shared/domain/reminder-dates';
-import { reminderText } from '@shared/domain/reminder-text';
+import { reminderBody, reminderTitle } from '@shared/domain/reminder-text';
 import type { BusinessWrite } from '../business-write';
 import { groupBy, insertMany, isAnyOf } from '../db/rows';
 import { announceChange } from './announce';
@@ -57,7 +57,7 @@ export async function withdrawReminders(write: BusinessWrite, chargeIds: readonl
     const owed = covered.filter((row) => row.stands).map((row) => row.charge);
     if (owed.length === 0) emptied.push(id);
     else {
-      const text = reminderText(business.name, owed, today);
+      const text = { title: reminderTitle(business.name), body: reminderBody(owed, today) };
       restated.push({ id, ...text, charge_ids: owed.map((charge) => charge.id) });
     }
   }

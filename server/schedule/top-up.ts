@@ -4,6 +4,7 @@ import { addDays } from '@shared/domain/calendar';
 import { horizonFrom, occurrencesBetween } from '@shared/domain/occurrences';
 import { dayIn } from '@shared/domain/zone';
 import { lockBusiness, type BusinessWrite } from '../business-write';
+import { eachBusiness } from '../jobs/each-business';
 import { announceChange } from '../messages/announce';
 import type { Runtime } from '../runtime';
 import { insertSessions, sessionsFor } from './generation';
@@ -41,8 +42,9 @@ export async function topUpBusiness(write: BusinessWrite): Promise<void> {
 }
 
 /** One query when nothing is due; each business is due once a day, after its own midnight. */
-export async function topUpSchedules({ store: { db }, clock, log, stopping }: Runtime): Promise<void> {
-  const now = clock();
+export async function topUpSchedules(runtime: Runtime): Promise<void> {
+  const { db } = runtime.store;
+  const now = runtime.clock();
   const furthestHorizon = horizonFrom(addDays(dayIn(now, 'UTC'), 1));
   const candidates = await db
     .select({
@@ -55,11 +57,10 @@ export async function topUpSchedules({ store: { db }, clock, log, stopping }: Ru
     .where(and(eq(enrollments.active, true), lt(enrollments.generatedThrough, furthestHorizon)))
     .groupBy(businesses.id);
 
-  for (const { id, timeZone, generatedThrough } of candidates) {
-    if (stopping.aborted) return;
-    if (generatedThrough >= horizonFrom(dayIn(now, timeZone))) continue;
-    await lockBusiness(db, id, now, topUpBusiness).catch((error: unknown) =>
-      log.error({ err: error, businessId: id }, 'Top-up failed'),
-    );
-  }
+  const ids = candidates
+    .filter(({ timeZone, generatedThrough }) => generatedThrough < horizonFrom(dayIn(now, timeZone)))
+    .map(({ id }) => id);
+  await eachBusiness(runtime, { job: 'topUpSchedules', ids }, (id) =>
+    lockBusiness(db, id, now, topUpBusiness),
+  );
 }

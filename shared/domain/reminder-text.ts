@@ -17,25 +17,23 @@ const SMS_NAME_LENGTH = 30;
 function describe(
   charges: readonly OwedCharge[],
   today: Day,
-): { amount: string; due: string; month: string } {
+): { count: number; amount: string; due: string; month: string } {
   const oldest = charges.reduce((a, b) => (b.dueDate < a.dueDate ? b : a));
   return {
+    count: charges.length,
     amount: formatMoney(sumCents(charges, (charge) => charge.balanceCents)),
     due: formatDayNear(oldest.dueDate, today),
     month: formatMonthNear(oldest.month, today),
   };
 }
 
+export function reminderTitle(businessName: string): string {
+  return t('messages.reminder.title', { business: businessName });
+}
+
 /** Shown on lock screens, so it names no service, client or note. */
-export function reminderText(
-  businessName: string,
-  charges: readonly OwedCharge[],
-  today: Day,
-): { title: string; body: string } {
-  return {
-    title: t('messages.reminder.title', { business: businessName }),
-    body: t('messages.reminder.body', { ...describe(charges, today), count: charges.length }),
-  };
+export function reminderBody(charges: readonly OwedCharge[], today: Day): string {
+  return t('messages.reminder.body', describe(charges, today));
 }
 
 /** One SMS segment in the basic GSM alphabet. The name keeps no punctuation, so it cannot carry a link. */
@@ -50,6 +48,5 @@ export function reminderSms(businessName: string, charges: readonly OwedCharge[]
   return t('messages.reminder.sms', {
     ...describe(charges, today),
     business: business || t('messages.reminder.smsSender'),
-    count: charges.length,
   }).replace(/\u00a0/g, ' ');
 }
