@@ -13,13 +13,27 @@ export function factLine(...facts: (string | false | null | undefined)[]): strin
   return facts.filter(Boolean).join(' · ');
 }
 
+/** An instant as the `day` and `time` of a message: "ontem" and "09:12". */
+export function dayAndTime(at: string, timeZone: string, today: Day): { day: string; time: string } {
+  const { day, time } = wallClockIn(at, timeZone);
+  return { day: formatDayRelative(day, today), time };
+}
+
+/** What to know about a due date before issuing. `moved` means that the usual day had already passed. */
+export function dueDateHint(dueDate: Day | undefined, today: Day, moved = false): string | undefined {
+  if (dueDate && dueDate < today) return t('billing.due.past');
+  return moved ? t('billing.due.moved') : undefined;
+}
+
 function mainFact(charge: ListedCharge, today: Day): string | null {
   const { pendingReceipt, lastPaidOn } = charge;
   if (charge.voidedAt) return charge.voidReason;
   if (pendingReceipt) {
-    const { day, time } = wallClockIn(pendingReceipt.uploadedAt, charge.business.timeZone);
     const wording = pendingReceipt.sentByClient ? 'sent' : 'attached';
-    return t(`billing.row.${wording}`, { day: formatDayRelative(day, today), time });
+    return t(
+      `billing.row.${wording}`,
+      dayAndTime(pendingReceipt.uploadedAt, charge.business.timeZone, today),
+    );
   }
   if (charge.status === 'paid' && lastPaidOn) {
     const wording = Math.abs(daysBetween(lastPaidOn, today)) > 1 ? 'paidOn' : 'paid';

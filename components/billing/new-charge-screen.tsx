@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ClientField, PARTY_PARSERS } from '@/components/schedule/party-fields';
 import { FormScreen } from '@/components/shell/form-screen';
 import { Card } from '@/components/ui/card';
@@ -17,9 +16,11 @@ import { router, useLocalSearchParams } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 import { parseDay } from '@shared/domain/calendar';
 import { formatDay, formatMonthNear } from '@shared/domain/date-format';
+import type { Draft } from '@shared/domain/draft';
 import { formatMoney, parsePositiveAmount } from '@shared/domain/money';
 import { parseLine } from '@shared/domain/text';
-import { LineAmount } from './line-amount';
+import { AmountLine } from './amount-line';
+import { dueDateHint } from './charge-text';
 import { MonthStepper } from './month-stepper';
 
 const PARSERS = {
@@ -28,6 +29,24 @@ const PARSERS = {
   dueDate: parseDay,
   description: optional(parseLine),
 };
+
+/** The month's lines, and the adjustment that brings them to the typed amount. */
+function DraftLines({ draft, typedAmount }: { draft: Draft; typedAmount: string }): ReactElement {
+  const { t } = useTranslation();
+  const adjustmentCents = (parsePositiveAmount(typedAmount).value ?? draft.amountCents) - draft.amountCents;
+  return (
+    <FieldFrame label={t('billing.single.lines')}>
+      <Card className="gap-2">
+        {draft.lines.map((line) => (
+          <AmountLine key={line.key} variant="label" label={line.description} cents={line.amountCents} />
+        ))}
+        {adjustmentCents !== 0 && (
+          <AmountLine variant="label" label={t('charges.line.adjustment')} cents={adjustmentCents} />
+        )}
+      </Card>
+    </FieldFrame>
+  );
+}
 
 /** One charge made by hand. It starts from the client's draft, so that it settles that month's fees and sessions. */
 export function NewChargeScreen(): ReactElement {
@@ -87,10 +106,6 @@ export function NewChargeScreen(): ReactElement {
     }
   });
 
-  const adjustmentCents = draft
-    ? (parsePositiveAmount(typedAmount).value ?? draft.amountCents) - draft.amountCents
-    : 0;
-  const isPast = (parseDay(typedDueDate).value ?? today) < today;
   return (
     <FormProvider {...form}>
       <FormScreen
@@ -120,34 +135,13 @@ export function NewChargeScreen(): ReactElement {
             onPress={() => router.push(`/statement/${clientId}`)}
           />
         )}
-        {draft && draft.lines.length > 0 && (
-          <FieldFrame label={t('billing.single.lines')}>
-            <Card>
-              {[
-                ...draft.lines,
-                ...(adjustmentCents
-                  ? [
-                      {
-                        key: 'adjustment',
-                        description: t('charges.line.adjustment'),
-                        amountCents: adjustmentCents,
-                      },
-                    ]
-                  : []),
-              ].map(({ key, ...line }) => (
-                <View key={key} className="flex-row">
-                  <LineAmount {...line} />
-                </View>
-              ))}
-            </Card>
-          </FieldFrame>
-        )}
+        {draft && draft.lines.length > 0 && <DraftLines draft={draft} typedAmount={typedAmount} />}
         <MoneyField form={form} name="amountCents" label={t('billing.single.amount')} />
         <DayField
           form={form}
           name="dueDate"
           label={t('billing.due.label')}
-          hint={isPast ? t('billing.due.past') : undefined}
+          hint={dueDateHint(parseDay(typedDueDate).value, today)}
         />
         <TextField
           form={form}

@@ -1,25 +1,21 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { chargeTitle } from '@/components/receipts/charge-words';
+import { chargeTitle } from '@/components/billing/charge-titles';
 import { FormScreen } from '@/components/shell/form-screen';
-import { StackScreen } from '@/components/shell/stack-screen';
 import { Card } from '@/components/ui/card';
 import { Checkbox } from '@/components/ui/checkbox';
-import { EmptyState } from '@/components/ui/empty-state';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { DayField, MoneyField, TextField } from '@/components/ui/form/fields';
 import { optional, useParsedForm } from '@/components/ui/form/use-parsed-form';
 import { Notice } from '@/components/ui/notice';
-import { QueryState } from '@/components/ui/query-state';
 import { Text } from '@/components/ui/text';
-import { useCharge, type ShownCharge } from '@/hooks/use-charge';
+import { type ShownCharge } from '@/hooks/use-charge';
 import { useEditCharge } from '@/hooks/use-charge-amendments';
 import { useToday } from '@/hooks/use-today';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 import { parseDay } from '@shared/domain/calendar';
-import { chargeRefusal } from '@shared/domain/charge-state';
 import { formatDay } from '@shared/domain/date-format';
 import { formatMoney, parseAmount, parsePositiveAmount, sumCents } from '@shared/domain/money';
 import type { Parsed } from '@shared/domain/parsed';
@@ -40,7 +36,7 @@ interface ChargeFormProps {
   onReload: (() => void) | undefined;
 }
 
-function ChargeForm({ charge, onReload }: ChargeFormProps): ReactElement {
+export function ChargeForm({ charge, onReload }: ChargeFormProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const edit = useEditCharge();
@@ -125,40 +121,5 @@ function ChargeForm({ charge, onReload }: ChargeFormProps): ReactElement {
         hint={t('chargePage.edit.dueDateHint')}
       />
     </FormScreen>
-  );
-}
-
-export function EditChargeScreen({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation();
-  const query = useCharge(id);
-  const latest = query.data;
-  const [opened, setOpened] = useState<ShownCharge>();
-  if (latest && !opened) setOpened(latest);
-  const refusal = opened && chargeRefusal(opened, 'edit');
-
-  if (opened && !refusal) {
-    const changed = latest !== undefined && latest.version !== opened.version;
-    return (
-      <ChargeForm
-        key={opened.version}
-        charge={opened}
-        onReload={changed ? () => setOpened(latest) : undefined}
-      />
-    );
-  }
-  return (
-    <StackScreen modal title={t('chargePage.edit.title')} backTo={`/charge/${id}`}>
-      <QueryState query={query}>
-        {() =>
-          refusal && (
-            <EmptyState
-              icon="lock-closed-outline"
-              title={t('chargePage.edit.closed')}
-              detail={t(`charges.refusal.${refusal}`)}
-            />
-          )
-        }
-      </QueryState>
-    </StackScreen>
   );
 }

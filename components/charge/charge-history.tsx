@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { factLine } from '@/components/billing/charge-text';
+import { dayAndTime, factLine } from '@/components/billing/charge-text';
 import { Card } from '@/components/ui/card';
 import { cx } from '@/components/ui/cx';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -10,9 +10,8 @@ import { useToday } from '@/hooks/use-today';
 import type { Mode } from '@shared/domain/business';
 import type { Day } from '@shared/domain/calendar';
 import type { ChargeEventDetail } from '@shared/domain/charge-event';
-import { formatDayNear, formatDayRelative } from '@shared/domain/date-format';
+import { formatDayNear } from '@shared/domain/date-format';
 import { formatMoney } from '@shared/domain/money';
-import { wallClockIn } from '@shared/domain/zone';
 import { t } from '@shared/i18n';
 
 function describeEvent(event: ChargeEventDetail, today: Day): string {
@@ -46,11 +45,10 @@ function describeEvent(event: ChargeEventDetail, today: Day): string {
 
 /** "Você · hoje, 09:12" */
 export function whoAndWhen(charge: ShownCharge, actor: Mode, at: string, today: Day): string {
-  const { day, time } = wallClockIn(at, charge.business.timeZone);
   const other = actor === 'pro' ? charge.payee.name : t('chargePage.history.client');
   return factLine(
     actor === charge.side ? t('chargePage.history.you') : other,
-    t('chargePage.history.when', { day: formatDayRelative(day, today), time }),
+    t('chargePage.history.when', dayAndTime(at, charge.business.timeZone, today)),
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AmountLine } from '@/components/billing/amount-line';
 import { factLine } from '@/components/billing/charge-text';
 import { attempt } from '@/components/ui/attempt';
 import { confirm } from '@/components/ui/confirm';
@@ -14,7 +15,6 @@ import { paymentConfirmation } from '@/lib/payment-confirmation';
 import { toast } from '@/lib/toast';
 import { formatDayNear } from '@shared/domain/date-format';
 import { formatMoney } from '@shared/domain/money';
-import { AmountRow } from './amount-row';
 
 export function ChargePayments({ charge }: { charge: ShownCharge }): ReactElement | null {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function ChargePayments({ charge }: { charge: ShownCharge }): ReactElemen
       <SectionLabel>{t('chargePage.payments.title')}</SectionLabel>
       <RowGroup>
         {charge.payments.map(({ id, amountCents, paidOn, receiptId, revertedAt }) => (
-          <AmountRow
+          <AmountLine
             key={id}
             cents={amountCents}
             struck={revertedAt !== null}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AmountLine } from '@/components/billing/amount-line';
 import { ChargeReminders } from '@/components/messages/charge-reminders';
-import { studentOf } from '@/components/receipts/charge-words';
+import { studentOf } from '@/components/billing/charge-titles';
 import { StackScreen } from '@/components/shell/stack-screen';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
@@ -10,7 +11,6 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { useCharge, type ShownCharge } from '@/hooks/use-charge';
 import { router } from '@/lib/navigation';
 import { monthName } from '@shared/domain/date-format';
-import { AmountRow } from './amount-row';
 import { ChargeHistory } from './charge-history';
 import { ChargePayments } from './charge-payments';
 import { ChargeReceipts } from './charge-receipts';
@@ -32,10 +32,10 @@ function ChargePage({ charge }: { charge: ShownCharge }): ReactElement {
       <SectionLabel>{t('chargePage.lines')}</SectionLabel>
       <RowGroup>
         {charge.lines.map((line) => (
-          <AmountRow key={line.id} label={line.description} cents={line.amountCents} />
+          <AmountLine key={line.id} label={line.description} cents={line.amountCents} />
         ))}
         {charge.lines.length > 1 && (
-          <AmountRow strong label={t('chargePage.total')} cents={charge.amountCents} />
+          <AmountLine strong label={t('chargePage.total')} cents={charge.amountCents} />
         )}
       </RowGroup>
       <ChargePayments charge={charge} />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ChargeChip } from '@/components/billing/charge-chip';
 import { factLine } from '@/components/billing/charge-text';
 import { PendingMark } from '@/components/offline/pending-mark';
-import { monthAndDue, studentOf } from '@/components/receipts/charge-words';
+import { monthAndDue, studentOf } from '@/components/billing/charge-titles';
 import { PixBlock } from '@/components/receipts/pix-block';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { studentOf } from '@/components/receipts/charge-words';
+import { studentOf } from '@/components/billing/charge-titles';
 import { DecisionBar } from '@/components/receipts/decision-bar';
 import { RejectSheet } from '@/components/receipts/reject-sheet';
 import { showActionMenu } from '@/components/ui/action-menu';
@@ -13,7 +13,8 @@ import { router } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 import { chargeAllows } from '@shared/domain/charge-state';
 import { formatMoney } from '@shared/domain/money';
-import { PaymentSheet, VoidSheet, type Payment } from './charge-sheets';
+import { PaymentSheet, type Payment } from './payment-sheet';
+import { VoidSheet } from './void-sheet';
 
 type SheetName = 'payment' | 'void' | 'reject';
 

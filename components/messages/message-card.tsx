@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { dayAndTime } from '@/components/billing/charge-text';
 import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { StatusChip } from '@/components/ui/status-chip';
@@ -8,9 +9,8 @@ import { Text } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/theme';
 import type { InboxMessage } from '@/hooks/use-messages';
 import { useToday } from '@/hooks/use-today';
-import { capitalize, formatDayRelative } from '@shared/domain/date-format';
+import { capitalize } from '@shared/domain/date-format';
 import type { MessageKind } from '@shared/domain/message';
-import { wallClockIn } from '@shared/domain/zone';
 
 const LOOKS: Record<MessageKind, [IconName, Tone]> = {
   reminder: ['alarm-outline', 'warning'],
@@ -36,7 +36,7 @@ export function MessageCard({ message, isNew, timeZone, onPress }: MessageCardPr
   const { t } = useTranslation();
   const today = useToday(timeZone);
   const [icon, tone] = LOOKS[message.kind];
-  const { day, time } = wallClockIn(message.createdAt, timeZone);
+  const { day, time } = dayAndTime(message.createdAt, timeZone, today);
   return (
     <Card onPress={onPress} className="flex-row gap-2.5">
       <Icon name={icon} tone={tone} />
@@ -48,9 +48,7 @@ export function MessageCard({ message, isNew, timeZone, onPress }: MessageCardPr
           {isNew && <StatusChip label={t('messages.inbox.isNew')} icon="ellipse" tone="primary" />}
         </View>
         <Text>{message.body}</Text>
-        <Text variant="meta">
-          {t('messages.inbox.when', { day: capitalize(formatDayRelative(day, today)), time })}
-        </Text>
+        <Text variant="meta">{t('messages.inbox.when', { day: capitalize(day), time })}</Text>
       </View>
     </Card>
   );

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AmountLine } from '@/components/billing/amount-line';
 import { ChargeChip } from '@/components/billing/charge-chip';
 import { factLine } from '@/components/billing/charge-text';
-import { chargeTitle, dueText, monthAndDue, monthTitle, studentOf } from '@/components/receipts/charge-words';
+import { chargeTitle, dueText, monthAndDue, monthTitle, studentOf } from '@/components/billing/charge-titles';
 import { Checkbox } from '@/components/ui/checkbox';
 import { cx } from '@/components/ui/cx';
 import { Notice } from '@/components/ui/notice';
@@ -16,19 +17,6 @@ import { formatMoney, sumCents } from '@shared/domain/money';
 
 const MAX_LINES = 5;
 
-function Line({ label, cents }: { label: string; cents: number }): ReactElement {
-  return (
-    <View className="flex-row gap-3">
-      <Text variant="meta" className="flex-1">
-        {label}
-      </Text>
-      <Text variant="meta" tabular>
-        {formatMoney(cents)}
-      </Text>
-    </View>
-  );
-}
-
 /** What is shown always adds up to the balance: lines past the first few are summed into one. */
 function Lines({ charge: { lines, paidCents } }: { charge: OwedCharge }): ReactElement {
   const { t } = useTranslation();
@@ -37,15 +25,18 @@ function Lines({ charge: { lines, paidCents } }: { charge: OwedCharge }): ReactE
   return (
     <View className="gap-1">
       {shown.map((line) => (
-        <Line key={line.id} label={line.description} cents={line.amountCents} />
+        <AmountLine variant="meta" key={line.id} label={line.description} cents={line.amountCents} />
       ))}
       {rest.length > 0 && (
-        <Line
+        <AmountLine
+          variant="meta"
           label={t('receipts.owed.moreLines', { count: rest.length })}
           cents={sumCents(rest, (line) => line.amountCents)}
         />
       )}
-      {paidCents > 0 && <Line label={t('receipts.owed.alreadyPaid')} cents={-paidCents} />}
+      {paidCents > 0 && (
+        <AmountLine variant="meta" label={t('receipts.owed.alreadyPaid')} cents={-paidCents} />
+      )}
     </View>
   );
 }

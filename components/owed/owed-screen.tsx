@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChargeChip } from '@/components/billing/charge-chip';
 import { NotificationHint } from '@/components/messages/notification-hint';
-import { chargeTitle } from '@/components/receipts/charge-words';
+import { chargeTitle } from '@/components/billing/charge-titles';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { Avatar } from '@/components/ui/avatar';
 import { EmptyState } from '@/components/ui/empty-state';

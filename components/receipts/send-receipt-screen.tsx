@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dayAndTime } from '@/components/billing/charge-text';
 import { StackScreen } from '@/components/shell/stack-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
@@ -11,13 +12,12 @@ import { useToday } from '@/hooks/use-today';
 import { haptics } from '@/lib/device/haptics';
 import { goBack, router } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
-import { formatDayRelative } from '@shared/domain/date-format';
-import { wallClockIn } from '@shared/domain/zone';
 import { PanelFrame, ReceiptPanel } from './receipt-panel';
 import { ReceiptPreview } from './receipt-preview';
+import { SendControls } from './send-controls';
 import { SourcePicker } from './source-picker';
-import { SendControls, WithdrawButton } from './upload-footer';
 import { UploadSummary } from './upload-summary';
+import { WithdrawButton } from './withdraw-button';
 
 /** Sends, replaces or withdraws a receipt: the client's own, or one that the professional got elsewhere. */
 export function SendReceiptScreen({ chargeIds }: { chargeIds: string[] }): ReactElement {
@@ -51,7 +51,7 @@ export function SendReceiptScreen({ chargeIds }: { chargeIds: string[] }): React
   const home = isPro ? '/billing' : '/owed';
   const title = t(isPro ? 'receipts.send.titlePro' : 'receipts.send.title');
   const sending = progress !== undefined;
-  const sent = waiting && wallClockIn(waiting.uploadedAt, charge.business.timeZone);
+  const sent = waiting && dayAndTime(waiting.uploadedAt, charge.business.timeZone, today);
 
   const onSent = (): void => {
     haptics.success();
@@ -85,7 +85,7 @@ export function SendReceiptScreen({ chargeIds }: { chargeIds: string[] }): React
         <Notice
           tone="warning"
           icon="hourglass-outline"
-          title={t('receipts.send.waiting', { day: formatDayRelative(sent.day, today), time: sent.time })}
+          title={t('receipts.send.waiting', sent)}
           detail={t(file ? 'receipts.send.replaces' : 'receipts.send.waitingHint')}
         />
       )}

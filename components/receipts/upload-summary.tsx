@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import type { UploadTarget } from '@/hooks/use-send-receipt';
 import { useToday } from '@/hooks/use-today';
 import { formatMoney, sumCents } from '@shared/domain/money';
-import { chargeTitle, studentsOf } from './charge-words';
+import { chargeTitle, studentsOf } from '@/components/billing/charge-titles';
 
 /** Who gets the receipt, and what it pays. */
 export function UploadSummary({ charges }: Pick<UploadTarget, 'charges'>): ReactElement {

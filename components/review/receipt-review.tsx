@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChargeChip } from '@/components/billing/charge-chip';
-import { monthAndDue, studentsOf } from '@/components/receipts/charge-words';
+import { monthAndDue, studentsOf } from '@/components/billing/charge-titles';
 import { DecisionBar } from '@/components/receipts/decision-bar';
 import { ReceiptPreview } from '@/components/receipts/receipt-preview';
 import { RejectSheet } from '@/components/receipts/reject-sheet';

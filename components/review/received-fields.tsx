@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { chargeTitle } from '@/components/receipts/charge-words';
+import { chargeTitle } from '@/components/billing/charge-titles';
 import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';

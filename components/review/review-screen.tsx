@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { studentsOf } from '@/components/receipts/charge-words';
+import { studentsOf } from '@/components/billing/charge-titles';
 import { StackScreen } from '@/components/shell/stack-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { EditChargeScreen } from '@/components/charge/charge-form';
+import { EditChargeScreen } from '@/components/charge/edit-charge-screen';
 import { useLocalSearchParams } from '@/lib/navigation';
 
 export default function EditChargeRoute(): ReactElement {

@@ -11,7 +11,8 @@ import type { Draft } from '@shared/domain/draft';
 import { toggleOffer, type DraftEdit, type EditedDraft } from '@shared/domain/draft-edit';
 import type { DraftLine } from '@shared/domain/draft-lines';
 import { formatMoney } from '@shared/domain/money';
-import { LineAmount } from '../line-amount';
+import { AmountLine } from '../amount-line';
+import { dueDateHint } from '../charge-text';
 
 interface DraftDetailsProps {
   draft: Draft;
@@ -43,7 +44,12 @@ export function DraftDetails({ draft, edited, onEdit, onWaive }: DraftDetailsPro
     <View className="border-t border-border px-3 pb-3 pt-1">
       {draft.lines.map((line) => (
         <View key={line.key} className="flex-row items-center">
-          <LineAmount description={line.description} amountCents={line.amountCents} />
+          <AmountLine
+            variant="label"
+            className="flex-1 py-1"
+            label={line.description}
+            cents={line.amountCents}
+          />
           {waiveButton(line)}
         </View>
       ))}
@@ -60,14 +66,24 @@ export function DraftDetails({ draft, edited, onEdit, onWaive }: DraftDetailsPro
             checked={edited.included.includes(offer)}
             onChange={() => onEdit((edit) => toggleOffer(edit, offer))}
           />
-          <LineAmount description={offer.description} amountCents={offer.amountCents} />
+          <AmountLine
+            variant="label"
+            className="flex-1 py-1"
+            label={offer.description}
+            cents={offer.amountCents}
+          />
           {waiveButton(offer)}
         </View>
       ))}
       {amountCents !== undefined && amountCents !== plainCents && (
         <>
           <View className="min-h-8 flex-row items-center pr-[34px]">
-            <LineAmount description={t('charges.line.adjustment')} amountCents={amountCents - linesCents} />
+            <AmountLine
+              variant="label"
+              className="flex-1 py-1"
+              label={t('charges.line.adjustment')}
+              cents={amountCents - linesCents}
+            />
           </View>
           <Button
             small
@@ -86,7 +102,7 @@ export function DraftDetails({ draft, edited, onEdit, onWaive }: DraftDetailsPro
         value={edited.dueDateText}
         onChangeText={(typed) => onEdit((edit) => ({ ...edit, dueDate: typed }))}
         error={edited.dueDateError}
-        hint={dueDate && dueDate < today ? t('billing.due.past') : moved ? t('billing.due.moved') : undefined}
+        hint={dueDateHint(dueDate, today, moved)}
       />
     </View>
   );

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-today';
 import { parseDay, type Day } from '@shared/domain/calendar';
 import { formatDay } from '@shared/domain/date-format';
+import { dueDateHint } from '../charge-text';
 
 interface DueDateProps {
   day: Day;
@@ -40,7 +41,7 @@ function DueDateSheet({
         form={form}
         name="dueDate"
         label={t('billing.due.label')}
-        hint={typed && typed < today ? t('billing.due.past') : undefined}
+        hint={dueDateHint(typed, today)}
         onSubmitEditing={apply}
       />
       <Button label={t('billing.due.apply')} onPress={apply} />
@@ -61,7 +62,7 @@ export function DueDateForAll({ moved, ...props }: DueDateProps & { moved: boole
         chevron
         icon="calendar-outline"
         title={t('billing.due.label')}
-        subtitle={props.day < today ? t('billing.due.past') : moved ? t('billing.due.moved') : undefined}
+        subtitle={dueDateHint(props.day, today, moved)}
         onPress={() => setEditing(true)}
         trailing={
           <Text variant="row" weight="bold" tabular>

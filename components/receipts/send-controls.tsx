@@ -2,13 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { confirm } from '@/components/ui/confirm';
 import { Notice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { useWithdrawReceipt, type UploadTarget } from '@/hooks/use-send-receipt';
-import { asApiError, type ApiError } from '@/lib/api';
-import { toast } from '@/lib/toast';
+import { type ApiError } from '@/lib/api';
 
 interface SendControlsProps {
   label: string;
@@ -58,42 +55,5 @@ export function SendControls({ label, ready, progress, error, onSend }: SendCont
         onPress={onSend}
       />
     </>
-  );
-}
-
-interface WithdrawButtonProps {
-  receipt: NonNullable<UploadTarget['waiting']>;
-  onWithdrawn: () => void;
-}
-
-export function WithdrawButton({ receipt, onWithdrawn }: WithdrawButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const { withdraw, withdrawing } = useWithdrawReceipt();
-
-  async function ask(): Promise<void> {
-    const sure = await confirm({
-      title: t('receipts.send.withdrawTitle'),
-      message: t('receipts.send.withdrawMessage', { count: receipt.chargeIds.length }),
-      confirmLabel: t('receipts.send.withdrawConfirm'),
-      destructive: true,
-    });
-    if (!sure) return;
-    try {
-      await withdraw(receipt.id);
-      toast.success(t('receipts.send.withdrawn'));
-      onWithdrawn();
-    } catch (error) {
-      toast.error(asApiError(error).message);
-    }
-  }
-
-  return (
-    <Button
-      variant="danger"
-      icon="trash-outline"
-      label={t('receipts.send.withdraw')}
-      loading={withdrawing}
-      onPress={ask}
-    />
   );
 }

@@ -1,7 +1,7 @@
-import { factLine, shownName } from '@/components/billing/charge-text';
 import type { Day, Month } from '@shared/domain/calendar';
 import { capitalize, formatDayNear, formatMonthNear } from '@shared/domain/date-format';
 import { t } from '@shared/i18n';
+import { factLine, shownName } from './charge-text';
 
 interface NamedCharge {
   month: Month;
