@@ -1,16 +1,31 @@
 import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { api, trpc, type RouterOutputs } from '@/lib/api';
+import { BY_CURSOR } from '@/lib/api/paging';
+import { holdsAllUnpaid } from '@/lib/api/saved-copies';
 import { shareFile } from '@/lib/device/share-file';
+import { debtorsAmong } from '@/lib/outbox/debt-overlay';
 import { flushChargeDecisions } from '@/lib/outbox/flush';
 import type { Month } from '@shared/domain/calendar';
 import { t } from '@shared/i18n';
+import { useSavedCharges } from './use-charge';
+import { usePaged } from './use-loaded';
+import { useOnline } from './use-online';
+import { useOverlay } from './use-overlay';
 
 export type Debtor = RouterOutputs['charges']['debtors']['items'][number];
 export type MonthFigures = RouterOutputs['charges']['history']['months'][number];
 export type SetupProgress = RouterOutputs['charges']['setup'];
 
+/** Offline, the list is made from the saved charges, so that it leaves out whoever has just been marked as paid. */
 export function useDebtors() {
-  return trpc.charges.debtors.useInfiniteQuery({}, { getNextPageParam: (page) => page.nextCursor });
+  const own = trpc.charges.debtors.useInfiniteQuery({}, BY_CURSOR);
+  const { effects, charge } = useOverlay();
+  const saved = useSavedCharges().data;
+  const copy = !useOnline() && effects.size > 0 && saved && holdsAllUnpaid(saved) ? saved : undefined;
+  const fromCopy = useMemo(() => copy && { pages: [debtorsAmong(copy.items.map(charge))] }, [copy, charge]);
+  const paged = usePaged(own, fromCopy ?? own.data);
+  return { ...paged, hasNextPage: paged.hasNextPage && !copy };
 }
 
 export function useTwelveMonths(lastMonth: Month) {

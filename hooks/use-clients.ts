@@ -1,6 +1,9 @@
 import { keepPreviousData, skipToken } from '@tanstack/react-query';
 import { trpc, type RouterOutputs } from '@/lib/api';
+import { BY_CURSOR, withItems } from '@/lib/api/paging';
 import { useCommand } from './use-command';
+import type { Paged } from './use-loaded';
+import { useStatement, type Statement } from './use-statement';
 
 export type Client = RouterOutputs['clients']['get'];
 export type ListedClient = RouterOutputs['clients']['list']['items'][number];
@@ -10,11 +13,10 @@ export function useClientList({ search = '', archived = false } = {}) {
   return trpc.clients.list.useInfiniteQuery(
     { search: search.trim(), archived },
     {
-      getNextPageParam: (page) => page.nextCursor,
+      ...BY_CURSOR,
       placeholderData: keepPreviousData,
       select: (data) => ({
-        ...data,
-        items: data.pages.flatMap((page) => page.items),
+        ...withItems(data),
         counts: data.pages[0]?.counts,
       }),
     },
@@ -22,7 +24,7 @@ export function useClientList({ search = '', archived = false } = {}) {
 }
 
 export function useClient(id: string | undefined) {
-  return trpc.clients.get.useQuery({ id: id ?? '' }, { enabled: Boolean(id) });
+  return trpc.clients.get.useQuery(id ? { id } : skipToken);
 }
 
 /** Other clients with this phone, such as siblings. */
@@ -36,8 +38,9 @@ export function useClientPhones() {
 }
 
 /** The latest few, with the totals of all. */
-export function useClientCharges(clientId: string) {
-  return trpc.charges.statement.useQuery({ clientId, limit: 3 });
+export function useClientCharges(clientId: string): Paged<Statement> {
+  const statement = useStatement(clientId, 3);
+  return { ...statement, data: statement.data?.pages[0], hasNextPage: false };
 }
 
 export function useClientCommands() {

@@ -1,4 +1,5 @@
 import { trpc, type RouterOutputs } from '@/lib/api';
+import { BY_CURSOR, itemsOf } from '@/lib/api/paging';
 import { useCommand } from './use-command';
 
 export type Enrollment = RouterOutputs['enrollments']['get'];
@@ -6,11 +7,8 @@ export type SavedEnrollment = RouterOutputs['enrollments']['create'];
 
 /** Active ones first. */
 export function useEnrollments(clientId: string) {
-  const query = trpc.enrollments.list.useInfiniteQuery(
-    { clientId },
-    { getNextPageParam: (page) => page.nextCursor },
-  );
-  return { query, items: query.data?.pages.flatMap((page) => page.items) ?? [] };
+  const query = trpc.enrollments.list.useInfiniteQuery({ clientId }, BY_CURSOR);
+  return { query, items: itemsOf(query.data) };
 }
 
 export function useEnrollment(id: string) {

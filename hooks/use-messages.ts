@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { trpc, type RouterOutputs } from '@/lib/api';
+import { BY_CURSOR, withItems } from '@/lib/api/paging';
 import { openTarget, targetOf } from '@/lib/push/message-target';
 
 export type InboxMessage = RouterOutputs['messages']['list']['items'][number];
@@ -13,11 +14,7 @@ export function useUnreadCount(): number {
 export function useInbox(inSight: boolean) {
   const query = trpc.messages.list.useInfiniteQuery(
     {},
-    {
-      getNextPageParam: (page) => page.nextCursor,
-      refetchOnMount: 'always',
-      select: (data) => ({ ...data, items: data.pages.flatMap((page) => page.items) }),
-    },
+    { ...BY_CURSOR, refetchOnMount: 'always', select: withItems },
   );
   const { mutate: markRead } = trpc.messages.read.useMutation();
   const [newIds, setNewIds] = useState<string[]>([]);

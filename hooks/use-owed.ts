@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { trpc, type RouterOutputs } from '@/lib/api';
+import { BY_CURSOR, itemsOf } from '@/lib/api/paging';
 import { chargeAllows } from '@shared/domain/charge-state';
 import { useLoaded, type Paged } from './use-loaded';
 
@@ -33,12 +34,10 @@ function groupByBusiness(charges: OwedCharge[]): OwedGroup[] {
   return [...all.filter(({ toPay }) => toPay.length > 0), ...all.filter(({ toPay }) => toPay.length === 0)];
 }
 
-const paging = { getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor };
-
 /** Everything that the user owes, then what they have paid, a page at a time. */
 export function useOwed(): Paged<Owed> {
-  const unpaid = trpc.charges.mine.useInfiniteQuery({}, paging);
-  const paid = trpc.charges.minePaid.useInfiniteQuery({}, paging);
+  const unpaid = trpc.charges.mine.useInfiniteQuery({}, BY_CURSOR);
+  const paid = trpc.charges.minePaid.useInfiniteQuery({}, BY_CURSOR);
 
   // A professional's total needs all of their charges.
   const incomplete = unpaid.hasNextPage && !unpaid.isFetching && !unpaid.isError;
@@ -50,9 +49,9 @@ export function useOwed(): Paged<Owed> {
   const data = useMemo(
     () =>
       unpaid.data && {
-        groups: groupByBusiness(unpaid.data.pages.flatMap((page) => page.items)),
+        groups: groupByBusiness(itemsOf(unpaid.data)),
         owedCents: unpaid.data.pages[0]?.totals.owedCents ?? 0,
-        paid: paid.data?.pages.flatMap((page) => page.items) ?? [],
+        paid: itemsOf(paid.data),
       },
     [unpaid.data, paid.data],
   );

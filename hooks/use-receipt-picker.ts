@@ -1,7 +1,8 @@
-import { useCallback, useRef, useState } from 'react';
-import type { FileSource } from '@/lib/device/local-file';
-import { pickFile } from '@/lib/device/pick-file';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { FileSource, LocalFile } from '@/lib/device/local-file';
 import { prepareReceipt, type PreparedReceipt } from '@/lib/device/prepare-receipt';
+import { pickFileOn, takeRecoveredPhoto } from '@/lib/interrupted-pick';
+import { useUnstableGlobalHref } from '@/lib/navigation';
 import { t } from '@shared/i18n';
 
 export type PickerProblem = { denied: true } | { denied?: undefined; message: string };
@@ -17,28 +18,38 @@ export interface ReceiptPicker {
 
 /** The file chosen for an upload. A cancelled or refused choice leaves the previous one in place. */
 export function useReceiptPicker(): ReceiptPicker {
+  const href = useUnstableGlobalHref();
   const [file, setFile] = useState<PreparedReceipt>();
   const [preparing, setPreparing] = useState(false);
   const [problem, setProblem] = useState<PickerProblem>();
-  const latest = useRef(0);
+  const latest = useRef<LocalFile>(undefined);
+
+  const prepare = useCallback(async (picked: LocalFile) => {
+    latest.current = picked;
+    setProblem(undefined);
+    setPreparing(true);
+    const { value, error } = await prepareReceipt(picked).catch(() => ({
+      value: undefined,
+      error: t('receipts.file.unavailable'),
+    }));
+    if (picked !== latest.current) return;
+    setPreparing(false);
+    if (error === undefined) setFile(value);
+    else setProblem({ message: error });
+  }, []);
+
+  useEffect(() => {
+    const photo = takeRecoveredPhoto();
+    if (photo) void prepare(photo);
+  }, [prepare]);
 
   async function pick(source: FileSource): Promise<void> {
-    const attempt = ++latest.current;
     try {
-      const picked = await pickFile(source);
-      if (picked === 'cancelled') return;
-      if (picked === 'denied') return setProblem({ denied: true });
-
-      setProblem(undefined);
-      setPreparing(true);
-      const { value, error } = await prepareReceipt(picked);
-      if (attempt !== latest.current) return;
-      if (error === undefined) setFile(value);
-      else setProblem({ message: error });
+      const picked = await pickFileOn(href, source);
+      if (picked === 'denied') setProblem({ denied: true });
+      else if (picked !== 'cancelled') await prepare(picked);
     } catch {
       setProblem({ message: t('receipts.file.unavailable') });
-    } finally {
-      if (attempt === latest.current) setPreparing(false);
     }
   }
 

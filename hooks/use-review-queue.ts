@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { itemsOf } from '@/lib/api/paging';
 import { reviewQueue } from '@/lib/api/saved-copies';
 import { applyToQueue, type QueueItem } from '@/lib/outbox/charge-overlay';
 import { usePaged, type Paged } from './use-loaded';
@@ -11,12 +12,10 @@ export type { QueueItem };
 export function useReviewQueue(chargeId?: string): Paged<{ items: QueueItem[]; total: number }> {
   const { effects } = useOverlay();
   const own = useInfiniteQuery(reviewQueue(chargeId));
-  const data = useMemo(() => {
-    const pages = own.data?.pages;
-    return (
-      pages &&
-      applyToQueue({ items: pages.flatMap(({ items }) => items), total: pages[0]?.total ?? 0 }, effects)
-    );
-  }, [own.data, effects]);
+  const data = useMemo(
+    () =>
+      own.data && applyToQueue({ items: itemsOf(own.data), total: own.data.pages[0]?.total ?? 0 }, effects),
+    [own.data, effects],
+  );
   return usePaged(own, data);
 }

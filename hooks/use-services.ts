@@ -1,4 +1,6 @@
+import { skipToken } from '@tanstack/react-query';
 import { trpc, type RouterOutputs } from '@/lib/api';
+import { BY_CURSOR, withItems } from '@/lib/api/paging';
 import { LIMITS } from '@shared/domain/limits';
 import { useCommand } from './use-command';
 
@@ -8,15 +10,12 @@ export type Service = RouterOutputs['services']['list']['items'][number];
 export function useServices({ archived = false } = {}) {
   return trpc.services.list.useInfiniteQuery(
     { archived, limit: LIMITS.maxPageSize },
-    {
-      getNextPageParam: (page) => page.nextCursor,
-      select: (data) => ({ ...data, items: data.pages.flatMap((page) => page.items) }),
-    },
+    { ...BY_CURSOR, select: withItems },
   );
 }
 
 export function useService(id: string | undefined) {
-  return trpc.services.get.useQuery({ id: id ?? '' }, { enabled: Boolean(id) });
+  return trpc.services.get.useQuery(id ? { id } : skipToken);
 }
 
 export function useServiceCommands() {

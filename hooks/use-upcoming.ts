@@ -1,4 +1,5 @@
 import { trpc, type RouterOutputs } from '@/lib/api';
+import { BY_CURSOR, itemsOf } from '@/lib/api/paging';
 import { useOverlay, type Pending } from './use-overlay';
 import { useToday } from './use-today';
 
@@ -10,9 +11,8 @@ const FEW = 4;
 /** The user's coming sessions with every professional. */
 export function useMySessions() {
   const overlay = useOverlay();
-  const query = trpc.appointments.mine.useInfiniteQuery({}, { getNextPageParam: (page) => page.nextCursor });
-  const items = query.data?.pages.flatMap((page) => page.items.map(overlay.appointment)) ?? [];
-  return { query, items };
+  const query = trpc.appointments.mine.useInfiniteQuery({}, BY_CURSOR);
+  return { query, items: itemsOf(query.data).map(overlay.appointment) };
 }
 
 /** One client's appointments from today on, a few at a time. */
@@ -20,8 +20,7 @@ export function useClientAppointments(clientId: string) {
   const overlay = useOverlay();
   const query = trpc.appointments.list.useInfiniteQuery(
     { clientId, from: useToday(), to: LAST_DAY, limit: FEW },
-    { getNextPageParam: (page) => page.nextCursor },
+    BY_CURSOR,
   );
-  const items = query.data?.pages.flatMap((page) => page.items.map(overlay.appointment)) ?? [];
-  return { query, items };
+  return { query, items: itemsOf(query.data).map(overlay.appointment) };
 }

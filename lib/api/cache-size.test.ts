@@ -7,7 +7,7 @@ const query = (name, data, dataUpdatedAt, meta) => ({
   state: { data, dataUpdatedAt },
   meta,
 });
-const cacheOf = (queries) => ({ timestamp: 1, buster: '1:user', clientState: { mutations: [], queries } });
+const cacheOf = (queries) => ({ buster: '1:user', clientState: { mutations: [], queries } });
 const keptIn = (json) => JSON.parse(json).clientState.queries;
 
 test('the copies for offline use come first, then the most recent answers', () => {

@@ -1,6 +1,12 @@
-import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import type { DehydratedState } from '@tanstack/react-query';
 
-type StoredQuery = PersistedClient['clientState']['queries'][number];
+export interface StoredRow {
+  /** The format and the user. A row with any other is not loaded. */
+  buster: string;
+  clientState: DehydratedState;
+}
+
+type StoredQuery = DehydratedState['queries'][number];
 
 /** Never less than the text's size in UTF-8. */
 const bytesOf = (text: string): number => text.length + 2 * (text.match(/[^\0-\x7f]/g)?.length ?? 0);
@@ -14,7 +20,7 @@ export function firstThatFit<Item>(items: Item[], maxBytes: number): Item[] {
 const isEssential = (query: StoredQuery): number => Number(query.meta?.offline === true);
 
 /** The cache as JSON of at most `maxBytes`: what offline use needs comes first, then the most recent. */
-export function serializeWithin(maxBytes: number, cache: PersistedClient): string {
+export function serializeWithin(maxBytes: number, cache: StoredRow): string {
   const frame = JSON.stringify({ ...cache, clientState: { mutations: [], queries: [] } });
   const byPriority = [...cache.clientState.queries].sort(
     (a, b) => isEssential(b) - isEssential(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,

@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { getQueryKey } from '@trpc/react-query';
 import { FRESH_FOR_MS } from '@/constants/network';
 import { trpc } from './trpc';
@@ -22,6 +22,25 @@ function changeMe(change: Partial<Me>): void {
   queryClient.setQueryData<Me>(ME_KEY, (me) => me && { ...me, ...change });
 }
 
+/**
+ * Screens choose between copies by their age. After the clock is set back the old answers would pass for
+ * the newest, so they are moved back with it.
+ */
+function ageOthers(newest: { state: { dataUpdatedAt: number } }): void {
+  const others = queryClient
+    .getQueryCache()
+    .findAll({ predicate: (query) => query !== newest && query.state.data !== undefined });
+  const aheadMs = Math.max(...others.map(({ state }) => state.dataUpdatedAt)) - newest.state.dataUpdatedAt;
+  if (aheadMs <= 0) return;
+  for (const query of others) query.setState({ dataUpdatedAt: query.state.dataUpdatedAt - aheadMs - 1 });
+}
+
+/**
+ * Queries that were being fetched when something changed. TanStack restarts only a refetch on screen, and
+ * would take any other's answer as fresh, so these are marked as stale once it arrives.
+ */
+const outrun = new WeakSet<object>();
+
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     // A query that paused offline would spin for ever; one that fails keeps its data and says why.
@@ -29,6 +48,13 @@ export const queryClient: QueryClient = new QueryClient({
     // A paused mutation would bill people later, unasked. What may wait goes through the outbox.
     mutations: { networkMode: 'always' },
   },
+  queryCache: new QueryCache({
+    onSuccess(_answer, query) {
+      ageOthers(query);
+      if (outrun.delete(query)) void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+    },
+    onError: (_error, query) => void outrun.delete(query),
+  }),
   mutationCache: new MutationCache({
     onSuccess(answer, _input, _context, { meta, options }) {
       // The layouts route by these two, so they must be current before the caller navigates.
@@ -44,5 +70,8 @@ export const queryClient: QueryClient = new QueryClient({
 /** Refetches what is on screen and marks the rest as stale. Never rejects. */
 export function refreshAll(): Promise<void> {
   // Queries of other kinds hold files, which never change.
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => procedureOf(queryKey) !== undefined });
+  const answers: QueryFilters = { predicate: ({ queryKey }) => procedureOf(queryKey) !== undefined };
+  for (const query of queryClient.getQueryCache().findAll({ ...answers, fetchStatus: 'fetching' }))
+    if (query.state.data === undefined || !query.isActive()) outrun.add(query);
+  return queryClient.invalidateQueries(answers);
 }

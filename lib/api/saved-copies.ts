@@ -3,6 +3,7 @@ import { CACHE_ROW_BYTES } from '@/constants/network';
 import { addDays, monthOf, type Day, type Month } from '@shared/domain/calendar';
 import { LIMITS } from '@shared/domain/limits';
 import { firstThatFit } from './cache-size';
+import type { Page } from './paging';
 import { api } from '.';
 import type { RouterOutputs } from './types';
 
@@ -12,11 +13,6 @@ const DAYS_AHEAD = 14;
 
 /** Stored before anything else, never dropped for being unused, and fetched again mostly on a change. */
 export const KEPT = { meta: { offline: true }, gcTime: Infinity, staleTime: 3_600_000 };
-
-interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
 
 export async function allPages<Item>(
   fetchPage: (paging: { cursor: string | undefined; limit: number }) => Promise<Page<Item>>,
@@ -51,6 +47,8 @@ export interface SavedCharges {
   /** The two figures of each of their months that no decision changes. */
   months: Record<Month, { billedCents: number; count: number }>;
 }
+
+export const holdsAllUnpaid = ({ months }: SavedCharges): boolean => Object.keys(months).length > 0;
 
 export const savedCharges = (today: Day) =>
   queryOptions({

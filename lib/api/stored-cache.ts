@@ -1,9 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { dehydrate, hydrate, type Query } from '@tanstack/react-query';
 import { CACHE_ROW_BYTES } from '@/constants/network';
-import { serializeWithin } from './cache-size';
+import { serializeWithin, type StoredRow } from './cache-size';
 import { procedureOf, queryClient, refreshAll } from './query-client';
 
 /** Raise it when an answer's shape changes: an older cache is then dropped. */
@@ -25,38 +23,53 @@ function rowOf({ queryKey, state }: Query): Row | undefined {
   return ROWS.find((row) => row === procedure) ?? 'screens';
 }
 
-/** Loads one row, and saves it whenever one of its own answers changes, so the large ones are seldom written. */
-async function keepRow(row: Row, userId: string, closed: AbortSignal): Promise<void> {
-  const options = {
-    queryClient,
-    buster: `${CACHE_FORMAT}:${userId}`,
-    maxAge: Infinity,
-    persister: createAsyncStoragePersister({
-      key: keyOf(row),
-      // The account decides which screen the next launch opens, so it is saved at once.
-      throttleTime: row === 'account.me' ? 0 : SAVE_INTERVAL_MS,
-      storage: {
-        getItem: (key) => AsyncStorage.getItem(key),
-        removeItem: (key) => AsyncStorage.removeItem(key),
-        // Saves are throttled, so one may still be waiting at sign-out.
-        setItem: (key, value) => !closed.aborted && AsyncStorage.setItem(key, value),
-      },
-      serialize: (cache) => serializeWithin(CACHE_ROW_BYTES[row], cache),
-    }),
-    dehydrateOptions: {
-      shouldDehydrateQuery: (query: Query) => rowOf(query) === row,
-      shouldDehydrateMutation: () => false,
-    },
-    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-  };
-  // An unreadable row is removed, and the server has everything that was in it.
-  await persistQueryClientRestore(options).catch(() => undefined);
-  if (closed.aborted) return;
+/** Another user's row, or an unreadable one, is removed: the server has everything that was in it. */
+async function loadRow(row: Row, buster: string, closed: AbortSignal): Promise<void> {
+  try {
+    const text = await AsyncStorage.getItem(keyOf(row));
+    if (text === null || closed.aborted) return;
+    const stored = JSON.parse(text) as StoredRow;
+    if (stored.buster !== buster) throw new Error('The row is of another user or format');
+    hydrate(queryClient, stored.clientState, { defaultOptions: { queries: { gcTime: Infinity } } });
+  } catch {
+    await AsyncStorage.removeItem(keyOf(row)).catch(() => undefined);
+  }
+}
+
+async function saveRow(row: Row, buster: string): Promise<void> {
+  const clientState = dehydrate(queryClient, {
+    shouldDehydrateQuery: (query) => rowOf(query) === row,
+    shouldDehydrateMutation: () => false,
+  });
+  await AsyncStorage.setItem(keyOf(row), serializeWithin(CACHE_ROW_BYTES[row], { buster, clientState }));
+}
+
+/**
+ * Saves a row whenever one of its own answers changes, so the large ones are seldom written. TanStack's
+ * persister is not used: it paces itself by the wall clock, and stops saving when that is set back.
+ */
+function keepRowSaved(row: Row, buster: string, closed: AbortSignal): void {
+  // The account decides which screen the next launch opens, so it is saved at once.
+  const intervalMs = row === 'account.me' ? 0 : SAVE_INTERVAL_MS;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let notBefore = 0;
+
+  function save(): void {
+    timer = undefined;
+    notBefore = performance.now() + intervalMs;
+    // On a full device the earlier copy stays, and the next change tries again.
+    saveRow(row, buster).catch(() => undefined);
+  }
+
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     const changed = event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
-    if (changed && rowOf(event.query) === row) void persistQueryClientSave(options);
+    if (changed && rowOf(event.query) === row)
+      timer ??= setTimeout(save, Math.max(0, notBefore - performance.now()));
   });
-  closed.addEventListener('abort', unsubscribe);
+  closed.addEventListener('abort', () => {
+    clearTimeout(timer);
+    unsubscribe();
+  });
 }
 
 let storing: AbortController | undefined;
@@ -64,7 +77,10 @@ let storing: AbortController | undefined;
 /** Loads this user's cache and keeps it saved. Another user's is dropped. */
 export async function openCache(userId: string): Promise<void> {
   const { signal } = (storing = new AbortController());
-  await Promise.all(ROWS.map((row) => keepRow(row, userId, signal)));
+  const buster = `${CACHE_FORMAT}:${userId}`;
+  await Promise.all(ROWS.map((row) => loadRow(row, buster, signal)));
+  if (signal.aborted) return;
+  for (const row of ROWS) keepRowSaved(row, buster, signal);
   await refreshAll();
 }
 

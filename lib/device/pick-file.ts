@@ -1,6 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import type { FileSource, Picked } from './local-file';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import type { FileSource, LocalFile, Picked } from './local-file';
 import { phoneFile } from './phone-file';
 
 export async function pickFile(source: FileSource): Promise<Picked> {
@@ -14,4 +19,11 @@ export async function pickFile(source: FileSource): Promise<Picked> {
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const [photo] = (await launch({ mediaTypes: ['images'], quality: 1 })).assets ?? [];
   return photo ? phoneFile(photo.uri) : 'cancelled';
+}
+
+/** The photo that the camera or the gallery handed to an app that Android had closed. It is given once. */
+export async function pendingPhoto(): Promise<LocalFile | undefined> {
+  const result = await getPendingResultAsync();
+  const [photo] = (result && 'assets' in result && result.assets) || [];
+  return photo && phoneFile(photo.uri);
 }

@@ -1,5 +1,5 @@
 import { browserFile } from './browser-file';
-import type { FileSource, Picked } from './local-file';
+import type { FileSource, LocalFile, Picked } from './local-file';
 
 // expo-image-picker would refuse a file by its name's ending, before its bytes can be judged.
 export function pickFile(source: FileSource): Promise<Picked> {
@@ -20,4 +20,8 @@ export function pickFile(source: FileSource): Promise<Picked> {
     document.body.append(input);
     input.click();
   });
+}
+
+export async function pendingPhoto(): Promise<LocalFile | undefined> {
+  return undefined;
 }

@@ -6,9 +6,7 @@ const RELEASE_MS = 60_000;
 
 export async function shareFile(file: SharedFile): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(
-    new Blob(['bytes' in file ? file.bytes : file.text], { type: file.mimeType }),
-  );
+  link.href = URL.createObjectURL(new Blob([file.bytes], { type: file.mimeType }));
   link.download = safeFileName(file.fileName);
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), RELEASE_MS);

@@ -1,6 +1,8 @@
-export type SharedFile = { fileName: string; mimeType: string } & (
-  { text: string } | { bytes: Uint8Array<ArrayBuffer> }
-);
+import type { FileContent } from './local-file';
+
+export interface SharedFile extends FileContent {
+  fileName: string;
+}
 
 export interface HtmlDocument {
   /** With its `.pdf` ending. */

@@ -4,7 +4,6 @@ import { balanceOf, statusAfterPayment, statusAfterRevert } from '@shared/domain
 import { formatMonth } from '@shared/domain/date-format';
 import { dayIn } from '@shared/domain/zone';
 import { t } from '@shared/i18n';
-import { useConnection } from '../api/connection';
 import { livePayments, type ChargeDetail } from './charge-overlay';
 import type { ChargeCommand, ChargeEffect, ChargeFacts } from './command';
 import type { ListedCharge } from './month-overlay';
@@ -41,10 +40,6 @@ function effectOf(charge: ChargeFacts, change: Partial<ChargeFacts>, event: Char
 }
 
 const todayFor = ({ business }: ListedCharge): Day => dayIn(new Date(), business.timeZone);
-
-/** Online the server's own date is the default. A queued payment keeps the day on which it was recorded. */
-const dayToSend = ([charge]: readonly ListedCharge[], paidOn: Day | undefined): Day | undefined =>
-  paidOn ?? (charge && !useConnection.getState().online ? todayFor(charge) : undefined);
 
 function payment(
   charge: ListedCharge,
@@ -106,12 +101,7 @@ export function markPaid(
   charge: ListedCharge,
   { amountCents, paidOn }: { amountCents?: number; paidOn?: Day } = {},
 ): Promise<Decided> {
-  const input = {
-    ...seen(charge),
-    receiptId: charge.pendingReceipt?.id,
-    amountCents,
-    paidOn: dayToSend([charge], paidOn),
-  };
+  const input = { ...seen(charge), receiptId: charge.pendingReceipt?.id, amountCents, paidOn };
   const effects = [payment(charge, amountCents, paidOn)];
   return decide({ procedure: 'charges.markPaid', input, effects }, labelOf('markPaid', [charge]));
 }
@@ -120,7 +110,7 @@ export function markManyPaid(
   charges: readonly ListedCharge[],
   { paidOn }: { paidOn?: Day } = {},
 ): Promise<Decided> {
-  const input = { charges: charges.map(seen), paidOn: dayToSend(charges, paidOn) };
+  const input = { charges: charges.map(seen), paidOn };
   const effects = charges.map((charge) => payment(charge, undefined, paidOn));
   return decide({ procedure: 'charges.markManyPaid', input, effects }, labelOf('markPaid', charges));
 }
@@ -170,7 +160,7 @@ export function approveReceipt(
   const shareOf = (charge: ListedCharge): number | undefined =>
     payments.find(({ chargeId }) => chargeId === charge.id)?.amountCents;
   const shares = charges.map((charge) => ({ ...seen(charge), amountCents: shareOf(charge) }));
-  const input = { receiptId: id, charges: shares, paidOn: dayToSend(charges, paidOn) };
+  const input = { receiptId: id, charges: shares, paidOn };
   const effects = charges.map((charge) => payment(charge, shareOf(charge), paidOn));
   return decide({ procedure: 'charges.approveReceipt', input, effects }, labelOf('approve', charges));
 }

@@ -74,6 +74,16 @@ export const isUnsent = (entry: Entry): boolean => entry.refusal === undefined;
 
 export const effectsOf = (command: Command): ChargeEffect[] => ('effects' in command ? command.effects : []);
 
+/**
+ * What is sent for an entry. A payment says how long it has waited, and the server works out its day from
+ * that, so neither a late sync nor a device with the wrong date changes it.
+ */
+export function inputOf(entry: Entry): object {
+  const payment = effectsOf(entry).find(({ event }) => event.kind === 'paid');
+  const waitedSeconds = payment && Math.max(0, Math.floor((Date.now() - Date.parse(payment.at)) / 1_000));
+  return { ...entry.input, commandId: entry.id, waitedSeconds };
+}
+
 function shareACharge(one: Command, other: Command): boolean {
   const ids = new Set(effectsOf(one).map(({ before }) => before.id));
   return effectsOf(other).some(({ before }) => ids.has(before.id));

@@ -1,7 +1,7 @@
 import { getUntypedClient } from '@trpc/client';
 import { api, asApiError, refreshAll, type ApiError } from '../api';
 import { currentToken } from '../session/session-store';
-import { dependentsOf, isUnsent, noteIn, type Entry } from './command';
+import { dependentsOf, inputOf, isUnsent, noteIn, type Entry } from './command';
 import { editOutbox, useOutbox, type Edit } from './outbox-store';
 import { settleInCache } from './settle';
 
@@ -44,7 +44,7 @@ async function sendInOrder(userId: string): Promise<ApiError | undefined> {
       const finish = (decide: (entries: Entry[]) => Edit): Promise<void> =>
         editOutbox(userId, (entries) => (entries.some(({ id }) => id === entry.id) ? decide(entries) : {}));
       const { answer, error } = await getUntypedClient(api.trpc)
-        .mutation(entry.procedure, { ...entry.input, commandId: entry.id })
+        .mutation(entry.procedure, inputOf(entry))
         .then(
           (answer) => ({ answer, error: undefined }),
           (error) => ({ answer: undefined, error: asApiError(error) }),

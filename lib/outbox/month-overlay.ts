@@ -24,7 +24,7 @@ export function summaryOf(charges: readonly ChargeFacts[], month: Month): MonthS
 }
 
 /** `figures - less + more`, for every number in the shape of `less`. */
-function shift<Figures>(figures: Figures, less: Figures, more: Figures): Figures {
+export function shift<Figures>(figures: Figures, less: Figures, more: Figures): Figures {
   if (typeof less === 'number') return ((figures as number) - less + (more as number)) as Figures;
   const keys = Object.keys(less as object) as (keyof Figures)[];
   return Object.fromEntries(keys.map((key) => [key, shift(figures[key], less[key], more[key])])) as Figures;

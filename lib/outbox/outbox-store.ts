@@ -73,14 +73,18 @@ export async function reloadOutbox(): Promise<void> {
   if (userId) await editOutbox(userId, () => ({}));
 }
 
+/** Outlasts the closing, since the 401 that follows an account's deletion may close the outbox first. */
+let lastOwner: string | undefined;
+
 export function openOutbox(userId: string): Promise<void> {
+  lastOwner = userId;
   useOutbox.setState({ userId, entries: [] });
   return reloadOutbox();
 }
 
 /** With `keep`, the entries wait on the device for the same user's next sign-in. */
 export async function closeOutbox({ keep }: { keep: boolean }): Promise<void> {
-  const { userId } = useOutbox.getState();
+  const userId = lastOwner;
   useOutbox.setState({ userId: null, entries: [] });
   if (userId && !keep) await inTurn(async () => AsyncStorage.multiRemove(await storedKeys(userId)));
 }

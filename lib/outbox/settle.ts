@@ -2,6 +2,7 @@ import { procedureOf, queryClient } from '../api/query-client';
 import { applyToAppointment, type Session } from './appointment-overlay';
 import { applyToCharge, applyToQueue, groupEffects, type Effects, type QueuePage } from './charge-overlay';
 import type { ChargeFacts, Command } from './command';
+import { applyToStatement, type StatementPage } from './debt-overlay';
 import { applyToMonth, type MonthPage } from './month-overlay';
 import type { MonthQuery } from './month-view';
 
@@ -20,10 +21,12 @@ function mapRecords<Item>(data: unknown, change: (item: Item) => Item): unknown 
 
 function rewrite<Data>(procedures: string[], change: (data: Data, input: unknown) => unknown): void {
   for (const query of queryClient.getQueryCache().getAll()) {
+    if (!procedures.includes(procedureOf(query.queryKey) ?? '')) continue;
+    // An answer on its way may be from before the command, and would bring the old state back.
+    void query.cancel({ revert: true });
     const { data } = query.state;
     // `setState` keeps the answer's age, by which the screens choose between copies.
-    if (data !== undefined && procedures.includes(procedureOf(query.queryKey) ?? ''))
-      query.setState({ data: change(data as Data, query.queryKey[1]) });
+    if (data !== undefined) query.setState({ data: change(data as Data, query.queryKey[1]) });
   }
 }
 
@@ -42,6 +45,9 @@ function settleCharges(effects: Effects): void {
     mapRecords<ChargeFacts>(data, (charge) => applyToCharge(charge, effects)),
   );
   rewrite(['receipts.queue'], (data) => mapPages<QueuePage>(data, (page) => applyToQueue(page, effects)));
+  rewrite<{ pages?: StatementPage[] }>(['charges.statement'], (data) =>
+    data.pages ? { ...data, pages: applyToStatement(data.pages, effects) } : data,
+  );
   rewrite<{ pages?: MonthPage[] }>(['charges.month'], (data, query) =>
     data.pages ? { ...data, pages: applyToMonth(data.pages, (query as MonthQuery).month, effects) } : data,
   );

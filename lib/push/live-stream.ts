@@ -58,7 +58,7 @@ export function openLiveStream({ uri, headers, onChange, onSignedOut }: LiveStre
   }
 
   async function connect(): Promise<void> {
-    const startedAt = Date.now();
+    const startedAt = performance.now();
     connection = new AbortController();
     // expo/fetch leaves a read pending for good when the connection ends just after its headers.
     const aborted = new Promise((resolve) => connection.signal.addEventListener('abort', resolve));
@@ -66,7 +66,7 @@ export function openLiveStream({ uri, headers, onChange, onSignedOut }: LiveStre
     clearTimeout(timer);
     connection.abort();
     if (closed) return;
-    if (Date.now() - startedAt > LIVE_HEARTBEAT_MS) retryMs = FIRST_RETRY_MS;
+    if (performance.now() - startedAt > LIVE_HEARTBEAT_MS) retryMs = FIRST_RETRY_MS;
     // Spread out, so that a restarted server does not meet every phone at once.
     timer = setTimeout(connect, retryMs * (0.5 + Math.random()));
     retryMs = Math.min(2 * retryMs, LAST_RETRY_MS);

@@ -11,6 +11,7 @@ import {
 import { dayIn, startOfDay } from '@shared/domain/zone';
 import { t } from '@shared/i18n';
 import { queryClient, trpc, type Business, type Me, type RouterOutputs } from '../api';
+import { itemsOf } from '../api/paging';
 import { savedAgenda } from '../api/saved-copies';
 import { useOutbox } from '../outbox';
 import { overlayAppointment, type Session } from '../outbox/appointment-overlay';
@@ -55,7 +56,7 @@ function knownSessions(): KnownSessions | undefined {
   return (
     data && {
       knownUntil: data.pages.at(-1)?.nextCursor ? 0 : dataUpdatedAt + EMPTY_HOLDS_MS,
-      items: overlaid(data.pages.flatMap((page) => page.items)).map((session) => ({
+      items: overlaid(itemsOf(data)).map((session) => ({
         ...session,
         title: `${session.serviceName} · ${session.businessName}`,
         path: 'sessions',

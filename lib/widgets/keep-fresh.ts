@@ -4,6 +4,7 @@ import { shallow } from 'zustand/shallow';
 import { signedOutSnapshot, type WidgetSnapshot } from '@shared/domain/widget-snapshot';
 import { dayIn } from '@shared/domain/zone';
 import { api, queryClient } from '../api';
+import { BY_CURSOR } from '../api/paging';
 import { KEPT, savedAgenda } from '../api/saved-copies';
 import { reportError } from '../crash-reports';
 import { useOutbox } from '../outbox';
@@ -17,7 +18,7 @@ async function fetchSources(staleTime: number): Promise<void> {
   await Promise.all([
     createTRPCQueryUtils({ client: api.trpc, queryClient }).appointments.mine.prefetchInfinite(
       {},
-      { ...KEPT, staleTime, pages: 2, getNextPageParam: (page) => page.nextCursor },
+      { ...KEPT, ...BY_CURSOR, staleTime, pages: 2 },
     ),
     me.business &&
       queryClient.prefetchQuery({ ...savedAgenda(dayIn(new Date(), me.business.timeZone)), staleTime }),

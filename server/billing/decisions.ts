@@ -3,6 +3,7 @@ import { chargeEvents, charges, payments, receiptCharges, type Payment } from '@
 import type { Day } from '@shared/domain/calendar';
 import { balanceOf, statusAfterPayment, statusAfterRevert } from '@shared/domain/charge-state';
 import { formatMoney } from '@shared/domain/money';
+import { dayIn } from '@shared/domain/zone';
 import { t } from '@shared/i18n';
 import type { BusinessWrite } from '../business-write';
 import { insertMany, only } from '../db/rows';
@@ -12,12 +13,24 @@ import { assertClientRemains } from './charge-guards';
 import { loadCharges, type LoadedCharge } from './charge-view';
 import { tellClients } from './tell-clients';
 
+/** A wait that reaches back to before the charge existed comes from a clock that jumped, and is ignored. */
+function dayRecorded(
+  { now, today, business }: BusinessWrite,
+  received: { charge: LoadedCharge }[],
+  waitedSeconds = 0,
+): Day {
+  const recordedAt = now.getTime() - waitedSeconds * 1_000;
+  const possible = received.every(({ charge }) => charge.issuedAt.getTime() <= recordedAt);
+  return possible ? dayIn(new Date(recordedAt), business.timeZone) : today;
+}
+
 /** Records what was received for each charge: its balance by default, and zero only reopens it. */
 export async function recordPayments(
   write: BusinessWrite,
   received: { charge: LoadedCharge; amountCents?: number }[],
-  { commandId, paidOn = write.today }: { commandId?: string; paidOn?: Day },
+  input: { commandId?: string; paidOn?: Day; waitedSeconds?: number },
 ): Promise<LoadedCharge[]> {
+  const { commandId, paidOn = dayRecorded(write, received, input.waitedSeconds) } = input;
   if (paidOn > write.today) throw badInput(t('charges.error.futurePayment'), 'paidOn');
   const shares = received.map(({ charge, amountCents = balanceOf(charge) }) => {
     if (amountCents <= balanceOf(charge)) return { charge, amountCents };

@@ -76,15 +76,21 @@ const seenList = <Item extends z.ZodType<{ id: string }>>(item: Item, max: numbe
 
 export const chargeDecision = seen.extend({ ...command, receiptId: fields.id.nullish() });
 
+const paymentDay = {
+  paidOn: fields.day.optional(),
+  /** How long ago a queued payment was recorded. Without `paidOn`, that moment gives its day. */
+  waitedSeconds: fields.wholeNumber([0, Number.MAX_SAFE_INTEGER]).optional(),
+};
+
 export const markPaid = chargeDecision.extend({
   amountCents: fields.positiveCents.optional(),
-  paidOn: fields.day.optional(),
+  ...paymentDay,
 });
 
 export const markManyPaid = z.object({
   ...command,
   charges: seenList(seen, LIMITS.chargesAtOnce),
-  paidOn: fields.day.optional(),
+  ...paymentDay,
 });
 
 export const reject = chargeDecision.extend({ reason: fields.reason });
@@ -94,7 +100,7 @@ export const approveReceipt = z.object({
   receiptId: fields.id,
   /** Zero returns that charge to open. Without an amount, its balance. */
   charges: seenList(seen.extend({ amountCents: fields.cents.optional() }), LIMITS.chargesPerReceipt),
-  paidOn: fields.day.optional(),
+  ...paymentDay,
 });
 
 export const rejectReceipt = z.object({

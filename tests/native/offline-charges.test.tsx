@@ -1,5 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { useDebtors } from '@/hooks/use-billing-overviews';
 import { useCharge } from '@/hooks/use-charge';
+import { useClientCharges } from '@/hooks/use-clients';
 import { useMonthCharges } from '@/hooks/use-month-charges';
 import { useReviewQueue } from '@/hooks/use-review-queue';
 import { flush, useOutbox } from '@/lib/outbox';
@@ -87,6 +89,27 @@ test('queued payments move the totals and arrears at once, and keep their date a
   expect((await onServer(first)).payments).toMatchObject([{ amountCents: 5_000, paidOn: '2027-01-06' }]);
   await waitFor(() =>
     expect(shown.month).toMatchObject({ ...figures, items: [{ pending: false }, { pending: false }] }),
+  );
+});
+
+test("queued payments show in who owes and in the client's balance as the server will answer them", async () => {
+  await sendReceipt([second]);
+  function Debts({ onRender }) {
+    onRender({ debtors: useDebtors().data?.pages[0], client: useClientCharges(first.clientId).data });
+    return null;
+  }
+  await renderScreen(<Debts onRender={(state) => (shown = state)} />, { as: pro });
+  await untilSaved();
+  act(network.cut);
+  await act(() => markPaid(first, { amountCents: 5_000 }));
+  await act(() => markPaid(december));
+  const offline = shown;
+  expect(offline.debtors).toMatchObject({ balanceCents: 30_000, clientCount: 2 });
+
+  await reconnect();
+  expect(offline.debtors).toEqual(await pro.api.charges.debtors.query({}));
+  expect(offline.client.totals).toEqual(
+    (await pro.api.charges.statement.query({ clientId: first.clientId })).totals,
   );
 });
 

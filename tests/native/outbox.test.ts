@@ -2,10 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api, queryClient } from '@/lib/api';
 import { dismiss, flush, useOutbox } from '@/lib/outbox';
 import { changeAppointment, setAppointmentNote } from '@/lib/outbox/appointment-commands';
-import { onSignOut, signOut, useSessionStore } from '@/lib/session';
+import { markPaid, revert } from '@/lib/outbox/charge-commands';
+import { deleteAccount, onSignOut, signOut, useSessionStore } from '@/lib/session';
 import { endOnServer } from '@/lib/session/ended-sign-ins';
 import { fakeBackend } from '../support/fake-backend';
-import { bookSession, launch } from '../support/fake-device';
+import { billClients, bookSession, launch } from '../support/fake-device';
 import { network } from '../support/fake-network';
 import { secrets } from '../support/fake-secure-store';
 
@@ -84,6 +85,67 @@ test('a server that fails keeps the command, and those behind it, for a later tr
   network.intercept = undefined;
   await flush();
   expect(await onServer()).toMatchObject({ status: 'confirmed', note: 'Depois' });
+});
+
+const DAY_MS = 86_400_000;
+
+test.each([
+  ['is right', 0, 0, '2027-01-08'],
+  ['is two days ahead', 2 * DAY_MS, 2 * DAY_MS, '2027-01-08'],
+  ['is two days behind', -2 * DAY_MS, -2 * DAY_MS, '2027-01-08'],
+  ['was years behind until it synced', -9_000 * DAY_MS, 0, '2027-01-13'],
+  ['was years ahead until it synced', 9_000 * DAY_MS, 0, '2027-01-13'],
+])(
+  'the day of a payment queued on 08/01 and sent on 13/01 by a phone whose clock %s',
+  async (_name, skewBefore, skewAfter, paidOn) => {
+    const [charge] = await billClients(pro, backend.newPhone, [20_000]);
+    backend.setTime('2027-01-08T23:30:00-03:00');
+    backend.skewPhone(skewBefore);
+    // The app still believes that it is online.
+    network.cut();
+    await markPaid(charge);
+
+    backend.setTime('2027-01-13T12:00:00-03:00');
+    backend.skewPhone(skewAfter);
+    await reconnect();
+    expect((await pro.api.charges.get.query({ id: charge.id })).payments).toMatchObject([{ paidOn }]);
+  },
+);
+
+test('commands repeated after the server has forgotten their ids change nothing', async () => {
+  const [{ id }] = await billClients(pro, backend.newPhone, [20_000]);
+  const charge = () => pro.api.charges.get.query({ id });
+  const repeats = [];
+  network.intercept = (request, deliver) => (request.method === 'POST' && repeats.push(deliver), deliver());
+  await changeAppointment(session, 'confirm');
+  await setAppointmentNote(session, 'Revisar');
+  await markPaid(await charge(), { amountCents: 5_000 });
+  await markPaid(await charge(), { amountCents: 3_000 });
+  await revert(await charge());
+  await (await markPaid(await charge(), { amountCents: 1_000 })).undo();
+  await pro.api.appointments.change.mutate({ id: session.id, action: 'done' });
+  await pro.api.appointments.setNote.mutate({ id: session.id, note: 'Revisar\nverbos' });
+
+  backend.setTime('2027-02-20T12:00:00Z');
+  await backend.runJobs();
+  const statuses = [];
+  for (const repeat of repeats) statuses.push((await repeat()).status);
+  expect(statuses).toEqual([409, 200, 409, 409, 409, 409, 409]);
+  expect(await charge()).toMatchObject({ paidCents: 5_000 });
+  expect(await onServer()).toMatchObject({ status: 'done', note: 'Revisar\nverbos' });
+});
+
+test("deleting the account empties its queue, also when a 401 overtakes the deletion's answer", async () => {
+  await goOffline();
+  await setAppointmentNote(session, 'Particular');
+  network.restore();
+  network.intercept = async (request, deliver) => {
+    const answer = await deliver();
+    if (request.method === 'DELETE') await api.trpc.account.me.query().catch(() => undefined);
+    return answer;
+  };
+  await deleteAccount();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
 test('a change that the device cannot store is refused, and not shown as queued', async () => {

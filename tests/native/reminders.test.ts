@@ -102,6 +102,14 @@ describe("the phone's own reminders", () => {
     await untilScheduled();
   });
 
+  test('leave out one whose time passes while they are being scheduled, which iOS would refuse', async () => {
+    await storeSignIn(client);
+    backend.setTime(Date.parse(march(12, '09:30')) - 9_000);
+    phone.onSchedule = () => backend.setTime(march(12, '09:30'));
+    expect(await wakeInBackground()).toBe(BackgroundTaskResult.Success);
+    await untilScheduled(15, 18);
+  });
+
   test('stay when a sync fails', async () => {
     await visit();
     network.cut();

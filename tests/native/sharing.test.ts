@@ -8,7 +8,7 @@ jest.mock('expo-file-system', () => jest.requireActual('../support/fake-file-sys
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 
-const csv = { fileName: 'janeiro.csv', mimeType: 'text/csv', text: '\ufeffJoão;150,00' };
+const csv = { fileName: 'janeiro.csv', mimeType: 'text/csv', bytes: Buffer.from('\ufeffJoão;150,00') };
 
 beforeEach(() => {
   disk.clear();
@@ -16,11 +16,11 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-it('shares the latest text under its name, byte order mark included', async () => {
-  await shareFile({ ...csv, text: 'an earlier export' });
+it('shares the latest file under its name, byte order mark included', async () => {
+  await shareFile({ ...csv, bytes: Buffer.from('an earlier export') });
   await shareFile(csv);
   expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/private/janeiro.csv', { mimeType: 'text/csv' });
-  expect(disk.get('file:///cache/private/janeiro.csv')).toEqual(Buffer.from(csv.text));
+  expect(disk.get('file:///cache/private/janeiro.csv')).toEqual(csv.bytes);
 });
 
 it('shares a printed PDF under a readable name, also a second time', async () => {

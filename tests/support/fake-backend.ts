@@ -39,13 +39,27 @@ export const storeSignIn = ({ token, user }) => saveSignIn({ token, userId: user
 export function fakeBackend(options) {
   const { startTestServer, DEFAULT_TIME, newPhone } = globalThis.requireOutsideJest('./server.ts');
   const { Date: ServerDate } = globalThis.requireOutsideJest('node:vm').runInThisContext('globalThis');
-  const backend = { newPhone, setTime: (instant) => jest.setSystemTime(new Date(instant)) };
-  const startClock = () =>
+  let phoneAheadMs = 0;
+  const backend = {
+    newPhone,
+    setTime: (instant) => jest.setSystemTime(new Date(instant).getTime() + phoneAheadMs),
+    /** Puts the phone's clock off by this much, and leaves the server's as it is. */
+    skewPhone(aheadMs) {
+      jest.setSystemTime(Date.now() - phoneAheadMs + aheadMs);
+      phoneAheadMs = aheadMs;
+    },
+  };
+  function startClock() {
+    phoneAheadMs = 0;
     jest.useFakeTimers({ now: new Date(DEFAULT_TIME), doNotFake: REAL_TIMERS, advanceTimers: true });
+  }
 
   beforeAll(async () => {
     startClock();
-    const server = await startTestServer({ ...options, clock: () => new ServerDate(Date.now()) });
+    const server = await startTestServer({
+      ...options,
+      clock: () => new ServerDate(Date.now() - phoneAheadMs),
+    });
     Object.assign(backend, server, { setTime: backend.setTime });
     network.serverUrl = server.url;
   });
@@ -58,6 +72,7 @@ export function fakeBackend(options) {
   });
   afterEach(forgetMemory);
   afterAll(async () => {
+    await network.drain();
     jest.useRealTimers();
     await backend.close();
   });

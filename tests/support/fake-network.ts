@@ -3,6 +3,7 @@ import { request as httpRequest } from 'node:http';
 const BOUNDARY = 'fake-network-boundary';
 const listeners = new Set();
 const streams = new Set();
+const delivered = [];
 
 const onTestServer = (url) => url.replace(/^https?:\/\/[^/]+/, network.serverUrl);
 
@@ -22,6 +23,12 @@ export const network = {
 
   cut: () => setConnected(false),
   restore: () => setConnected(true),
+
+  /** Cuts the network and waits for the server's last answers, so that it can close with no call under way. */
+  async drain() {
+    network.connected = false;
+    await Promise.allSettled(delivered.splice(0));
+  },
 
   reset() {
     Object.assign(network, { connected: true, requests: [], intercept: undefined });
@@ -92,7 +99,10 @@ export function transport(request) {
   return new Promise((resolve, reject) => {
     if (!network.connected || !network.serverUrl) throw new Error('The network is cut');
     request.signal.addEventListener('abort', () => reject(new Error('Aborted')));
-    const send = () => deliver(request);
+    function send() {
+      delivered.push(deliver(request));
+      return delivered.at(-1);
+    }
     Promise.resolve(network.intercept ? network.intercept(request, send) : send()).then(resolve, reject);
   });
 }

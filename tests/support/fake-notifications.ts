@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 /** Stands in for expo-notifications: a tray, the system's schedule, a permission, and taps. */
 export const phone = {
   reset: () =>
@@ -7,6 +9,7 @@ export const phone = {
       tray: [],
       schedule: new Map(),
       launchedBy: null,
+      onSchedule: undefined,
     }),
   tapListeners: new Set(),
 
@@ -41,6 +44,10 @@ export function requestPermissionsAsync() {
 }
 
 export async function scheduleNotificationAsync(request) {
+  phone.onSchedule?.();
+  // iOS makes the date an interval from now, which must be above zero. Android takes any date.
+  if (Platform.OS === 'ios' && request.trigger?.date <= new Date())
+    throw new Error('time interval must be greater than 0');
   if (request.trigger?.type === 'date') phone.schedule.set(request.identifier, request);
   else phone.tray.push(request);
   return request.identifier;

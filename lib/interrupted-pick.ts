@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import type { FileSource, LocalFile, Picked } from './device/local-file';
+import { pendingPhoto, pickFile } from './device/pick-file';
+import { router } from './navigation';
+import { onSignOut } from './session';
+
+// Android may close the app to make room for the camera, and then starts it again on its first screen.
+const INTERRUPTIBLE = Platform.OS === 'android';
+const SCREEN_KEY = 'picking-on';
+
+let recovered: LocalFile | undefined;
+
+/** Picks a file for the screen at `href`, to which the next launch returns if the app is closed meanwhile. */
+export async function pickFileOn(href: string, source: FileSource): Promise<Picked> {
+  if (!INTERRUPTIBLE) return pickFile(source);
+  await AsyncStorage.setItem(SCREEN_KEY, href);
+  return pickFile(source).finally(() => AsyncStorage.removeItem(SCREEN_KEY));
+}
+
+/** Call once the user is signed in. */
+export async function resumeInterruptedPick(): Promise<void> {
+  const href = INTERRUPTIBLE && (await AsyncStorage.getItem(SCREEN_KEY));
+  if (!href) return;
+  await AsyncStorage.removeItem(SCREEN_KEY);
+  // Without the photo, the screen is still where the user was.
+  recovered = await pendingPhoto().catch(() => undefined);
+  router.navigate(href);
+}
+
+/** The photo that came back while the app was closed, given to one caller only. */
+export function takeRecoveredPhoto(): LocalFile | undefined {
+  const photo = recovered;
+  recovered = undefined;
+  return photo;
+}
+
+onSignOut(() => {
+  recovered = undefined;
+  return AsyncStorage.removeItem(SCREEN_KEY);
+});
