@@ -49,16 +49,19 @@ export function ListRow({
   );
   const content = (
     <>
-      {icon && <Icon name={icon} tone={tone} />}
-      {leading}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="shrink grow basis-[6rem] gap-0.5">
-          <Text variant="row" tone={tone} numberOfLines={wholeTitle ? undefined : 2}>
-            {title}
-          </Text>
-          {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+      {/* With large text the picture moves above the words, which then have the row's width. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+        {icon && <Icon name={icon} tone={tone} />}
+        {leading}
+        <View className="shrink grow basis-[7rem] flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <View className="max-w-full shrink grow basis-[6rem] gap-0.5 web:min-w-[auto]">
+            <Text variant="row" tone={tone} numberOfLines={wholeTitle ? undefined : 2}>
+              {title}
+            </Text>
+            {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+          </View>
+          {trailing ? <View className="ml-auto max-w-full items-end gap-1">{trailing}</View> : null}
         </View>
-        {trailing ? <View className="ml-auto max-w-full items-end gap-1">{trailing}</View> : null}
       </View>
       {chevron && <Icon name="chevron-forward" size={16} tone="muted" />}
     </>
