@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import type { User } from '@/drizzle/schema';
+import type { Business, User } from '@/drizzle/schema';
 import type { Database, Store } from './db/store';
 import type { SmsSender } from './messages/sms-sender';
 
@@ -24,6 +24,7 @@ export interface Caller {
   db: Database;
   now: Date;
   user: User;
+  ownBusiness: Business | null;
   /** Identifies the sign-in that made the request. */
   tokenHash: string;
 }

@@ -1,24 +1,18 @@
 import { initTRPC } from '@trpc/server';
 import { getHTTPStatusCodeFromError } from '@trpc/server/http';
-import { asOwner, type Owner } from './accounts/ownership';
+import { asOwner } from './accounts/ownership';
 import { writeBusiness, type BusinessWrite } from './business-write';
 import { asRefusal } from './errors';
 import type { Caller } from './runtime';
 
-/** Lazy and remembered, so the calls of one batch share one sign-in check and one business lookup. */
+/** Lazy and remembered, so the calls of one batch share one sign-in check. */
 export interface Context {
   caller: () => Promise<Caller>;
-  owner: () => Promise<Owner>;
 }
 
 export function createContext(identify: () => Promise<Caller>): Context {
   let caller: Promise<Caller> | undefined;
-  let owner: Promise<Owner> | undefined;
-  const context: Context = {
-    caller: () => (caller ??= identify()),
-    owner: () => (owner ??= context.caller().then(asOwner)),
-  };
-  return context;
+  return { caller: () => (caller ??= identify()) };
 }
 
 const trpc = initTRPC.context<Context>().create({
@@ -39,7 +33,7 @@ export const userProcedure = trpc.procedure.use(async ({ ctx, next }) => next({ 
 
 /** For the caller's own business. The handler must check every id against `ctx.business`. */
 export const ownerProcedure = trpc.procedure.use(async ({ ctx, path, next }) => {
-  const owner = await ctx.owner();
+  const owner = asOwner(await ctx.caller());
   const write = <Result>(
     id: string | undefined,
     work: (write: BusinessWrite) => Promise<Result>,

@@ -5,7 +5,6 @@ import { announceToClients, lockAccounts } from '../clients/linking';
 import { only } from '../db/rows';
 import { announceChange } from '../messages/announce';
 import type { Caller } from '../runtime';
-import { findOwnBusiness } from './ownership';
 
 export interface BusinessHoldings {
   clients: number;
@@ -15,9 +14,7 @@ export interface BusinessHoldings {
 }
 
 /** What deleting the account would take with it. Null without a business. */
-export async function businessHoldings(caller: Caller): Promise<BusinessHoldings | null> {
-  const { db } = caller;
-  const business = await findOwnBusiness(caller);
+export async function businessHoldings({ db, ownBusiness: business }: Caller): Promise<BusinessHoldings | null> {
   if (!business) return null;
   const unpaid = await db
     .select({

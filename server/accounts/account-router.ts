@@ -4,12 +4,11 @@ import { accountUpdate } from '@shared/schemas/account';
 import { only } from '../db/rows';
 import { router, userProcedure } from '../trpc';
 import { businessHoldings } from './account-deletion';
-import { findOwnBusiness } from './ownership';
 
 export const accountRouter = router({
-  me: userProcedure.query(async ({ ctx }) => ({
+  me: userProcedure.query(({ ctx }) => ({
     user: ctx.user,
-    business: (await findOwnBusiness(ctx)) ?? null,
+    business: ctx.ownBusiness,
     smsAvailable: ctx.runtime.sms.hasGateway,
   })),
 

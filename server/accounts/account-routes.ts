@@ -6,14 +6,13 @@ import { dayIn, DEFAULT_TIME_ZONE } from '@shared/domain/zone';
 import type { Runtime } from '../runtime';
 import { deleteAccount } from './account-deletion';
 import { exportedFiles } from './account-export';
-import { findOwnBusiness } from './ownership';
 import { authenticate } from './sign-ins';
 
 export function accountRoutes(runtime: Runtime): Router {
   return Router()
     .get('/account/export', async (request, response) => {
       const caller = await authenticate(runtime, request.headers.authorization);
-      const business = await findOwnBusiness(caller);
+      const business = caller.ownBusiness ?? undefined;
       const today = dayIn(caller.now, business?.timeZone ?? DEFAULT_TIME_ZONE);
       response.attachment(`mes-certo-${today}.zip`).set('Cache-Control', 'no-store');
       const zip = makeZip(exportedFiles(caller, business)) as ReadableStream;

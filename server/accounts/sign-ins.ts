@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
-import { signIns, users, type User } from '@/drizzle/schema';
+import { businesses, signIns, users, type User } from '@/drizzle/schema';
 import { claimPhone } from '../clients/linking';
+import { builtOnce } from '../db/built-once';
 import { signedOut } from '../errors';
 import { announceChange } from '../messages/announce';
 import type { Caller, Runtime } from '../runtime';
@@ -27,6 +28,15 @@ export async function startSignIn(runtime: Runtime, phone: string): Promise<{ to
   return { token, user };
 }
 
+const signInQuery = builtOnce((db) =>
+  db
+    .select({ user: users, ownBusiness: businesses, lastUsedAt: signIns.lastUsedAt })
+    .from(signIns)
+    .innerJoin(users, eq(users.id, signIns.userId))
+    .leftJoin(businesses, eq(businesses.ownerUserId, users.id))
+    .where(eq(signIns.tokenHash, sql.placeholder('tokenHash'))),
+);
+
 /** The caller behind an Authorization header, or 401. */
 export async function authenticate(runtime: Runtime, authorization: string | undefined): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
@@ -37,22 +47,15 @@ export async function authenticate(runtime: Runtime, authorization: string | und
   const now = runtime.clock();
   const tokenHash = hashOf(verified.payload.jti);
   await countRequest(tokenHash);
-  const [signIn] = await db
-    .select({ user: users, lastUsedAt: signIns.lastUsedAt })
-    .from(signIns)
-    .innerJoin(users, eq(users.id, signIns.userId))
-    .where(
-      and(
-        eq(signIns.tokenHash, tokenHash),
-        gt(signIns.lastUsedAt, new Date(now.getTime() - SIGN_IN_LIFETIME_MS)),
-      ),
-    );
+  const [signIn] = await signInQuery(db).execute({ tokenHash });
   if (!signIn) throw signedOut();
+  const idleMs = now.getTime() - signIn.lastUsedAt.getTime();
+  if (idleMs >= SIGN_IN_LIFETIME_MS) throw signedOut();
 
-  if (now.getTime() - signIn.lastUsedAt.getTime() > TOUCH_INTERVAL_MS) {
+  if (idleMs > TOUCH_INTERVAL_MS) {
     await db.update(signIns).set({ lastUsedAt: now }).where(eq(signIns.tokenHash, tokenHash));
   }
-  return { runtime, db, now, user: signIn.user, tokenHash };
+  return { runtime, db, now, user: signIn.user, ownBusiness: signIn.ownBusiness, tokenHash };
 }
 
 /** The token stops working on every server, and the sign-in's devices go with it. */

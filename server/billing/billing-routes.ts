@@ -13,7 +13,7 @@ export function billingRoutes(runtime: Runtime): Router {
   const routes = Router();
 
   routes.post('/charges/bulk', async (request, response) => {
-    const owner = await asOwner(await authenticate(runtime, request.headers.authorization));
+    const owner = asOwner(await authenticate(runtime, request.headers.authorization));
     const input = bulkIssue.parse(request.body);
     const command = { name: 'charges.bulk', id: input.commandId };
     const created = await writeBusiness(owner, { businessId: owner.business.id, command }, async (write) =>
@@ -23,7 +23,7 @@ export function billingRoutes(runtime: Runtime): Router {
   });
 
   routes.get('/charges/export', async (request, response) => {
-    const owner = await asOwner(await authenticate(runtime, request.headers.authorization));
+    const owner = asOwner(await authenticate(runtime, request.headers.authorization));
     const { period } = exportPeriod.parse(request.query);
     response.attachment(t('charges.csv.fileName', { period })).send(await chargesCsv(owner, period));
   });

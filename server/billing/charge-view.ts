@@ -31,8 +31,10 @@ export function selectCharges(db: Database) {
       pendingReceipt: sql<{ id: string; uploadedAt: string; uploadedBy: string | null } | null>`
         case when ${charges.status} = 'underReview' then (
           select json_build_object('id', ${receipts.id}, 'uploadedAt', ${receipts.uploadedAt}, 'uploadedBy', ${receipts.uploadedBy})
-          from ${receiptCharges} join ${receipts} on ${receipts.id} = ${receiptCharges.receiptId}
-          where ${receiptCharges.chargeId} = ${charges.id} and ${receiptCharges.decision} is null
+          from ${receipts} where ${receipts.id} = (
+            select ${receiptCharges.receiptId} from ${receiptCharges}
+            where ${receiptCharges.chargeId} = ${charges.id} and ${receiptCharges.decision} is null
+          )
         ) end`,
       lastPaidOn: sql<Day | null>`
         case when ${charges.paidCents} > 0 then (

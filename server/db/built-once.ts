@@ -1,0 +1,16 @@
+import type { Database } from './store';
+
+/**
+ * For a query that most requests make: Drizzle takes about as long to build one as the database to run it.
+ * The statement has no name, so the database still plans it for each call's values.
+ */
+export function builtOnce<Prepared>(
+  build: (db: Database) => { prepare: (name: string) => Prepared },
+): (db: Database) => Prepared {
+  const built = new WeakMap<Database, Prepared>();
+  return (db) => {
+    const prepared = built.get(db) ?? build(db).prepare('');
+    built.set(db, prepared);
+    return prepared;
+  };
+}
