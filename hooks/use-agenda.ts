@@ -1,58 +1,60 @@
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { api, queryClient, trpc } from '@/lib/api';
-import { allPages, savedAgenda, type Appointment } from '@/lib/api/saved-copies';
+import { queryClient, trpc } from '@/lib/api';
+import { itemsOf } from '@/lib/api/paging';
+import { savedAgenda, type Appointment } from '@/lib/api/saved-copies';
+import { AGENDA_KEY, dayAgenda } from '@/lib/main-lists';
 import { changeAppointment, setAppointmentNote } from '@/lib/outbox/appointment-commands';
 import { addDays, type Day } from '@shared/domain/calendar';
 import { startOfDay } from '@shared/domain/zone';
-import { prefersSaved, useLoaded, type Loaded } from './use-loaded';
+import { lacksPages, prefersSaved, useLoaded, usePaged, type Loaded, type Paged } from './use-loaded';
 import { useOverlay, type Pending } from './use-overlay';
 import { useBusiness } from './use-session';
 import { useToday } from './use-today';
 
 export type AgendaItem = Pending<Appointment>;
 
-const AGENDA_KEY = ['appointments', 'list'];
-
 const useSavedAgenda = () => useQuery({ ...savedAgenda(useToday()), enabled: false });
 
-/** All of one day's appointments, by start. */
-export function useAgenda(day: Day): Loaded<{ items: AgendaItem[] }> {
-  const { timeZone } = useBusiness();
-  const overlay = useOverlay();
-  const own = useQuery({
-    queryKey: [AGENDA_KEY, { day }],
-    queryFn: async () => ({
-      items: await allPages((paging) => api.trpc.appointments.list.query({ from: day, to: day, ...paging })),
-    }),
-  });
-  const saved = useSavedAgenda();
-  const copy = prefersSaved(own, saved) ? saved.data : undefined;
+type SavedAgenda = NonNullable<ReturnType<typeof useSavedAgenda>['data']>;
 
-  const data = useMemo(() => {
-    const from = startOfDay(day, timeZone).toISOString();
-    const until = startOfDay(addDays(day, 1), timeZone).toISOString();
-    const holdsDay = copy && copy.from <= day && day <= copy.to && until <= (copy.cutAt ?? until);
-    const items = holdsDay
-      ? copy.items.filter(({ start }) => from <= start && start < until)
-      : own.data?.items;
-    return items && { items: items.map(overlay.appointment) };
-  }, [copy, own.data, day, timeZone, overlay]);
-  return useLoaded(own, data);
+/** Undefined unless the copy holds all of that day. */
+function dayFromCopy(copy: SavedAgenda, day: Day, timeZone: string): Appointment[] | undefined {
+  const from = startOfDay(day, timeZone).toISOString();
+  const until = startOfDay(addDays(day, 1), timeZone).toISOString();
+  const holdsDay = copy.from <= day && day <= copy.to && until <= (copy.cutAt ?? until);
+  return holdsDay ? copy.items.filter(({ start }) => from <= start && start < until) : undefined;
 }
 
-/** The newest copy in any cached day, since what a list showed must also open offline. */
-function findInDays(id: string): { item: Appointment; dataUpdatedAt: number } | undefined {
+/** One day's appointments, by start. */
+export function useAgenda(day: Day): Paged<AgendaItem[]> {
+  const { timeZone } = useBusiness();
+  const overlay = useOverlay();
+  const own = useInfiniteQuery(dayAgenda(day));
+  const saved = useSavedAgenda();
+  const preferred = prefersSaved(own, saved);
+  const copy = preferred || lacksPages(own) ? saved.data : undefined;
+
+  const { items, whole } = useMemo(() => {
+    const fromCopy = copy && dayFromCopy(copy, day, timeZone);
+    const loaded = preferred && fromCopy ? [] : own.data && itemsOf(own.data);
+    const rest = fromCopy?.filter(({ id }) => !loaded?.some((item) => item.id === id)) ?? [];
+    return { items: loaded && [...loaded, ...rest].map(overlay.appointment), whole: fromCopy !== undefined };
+  }, [copy, preferred, own.data, day, timeZone, overlay]);
+  return usePaged(own, items, whole);
+}
+
+/** Its copies in the cached lists, since what a list showed must also open offline. */
+function copiesInLists(id: string): { item: Appointment | undefined; dataUpdatedAt: number }[] {
   return queryClient
     .getQueryCache()
     .findAll({ queryKey: [AGENDA_KEY] })
-    .flatMap(({ state }) => {
-      const item = (state.data as { items?: Appointment[] } | undefined)?.items?.find(
-        (each) => each.id === id,
-      );
-      return item ? [{ item, dataUpdatedAt: state.dataUpdatedAt }] : [];
-    })
-    .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)[0];
+    .map(({ state }) => ({
+      item: (state.data as InfiniteData<{ items: Appointment[] }> | undefined)?.pages
+        ?.flatMap(({ items }) => items)
+        .find((each) => each.id === id),
+      dataUpdatedAt: state.dataUpdatedAt,
+    }));
 }
 
 export function useAppointment(id: string): Loaded<AgendaItem> {
@@ -61,10 +63,10 @@ export function useAppointment(id: string): Loaded<AgendaItem> {
   const saved = useSavedAgenda();
   const [newest] = [
     { item: own.data, dataUpdatedAt: own.dataUpdatedAt },
-    findInDays(id),
+    ...copiesInLists(id),
     { item: saved.data?.items.find((each) => each.id === id), dataUpdatedAt: saved.dataUpdatedAt },
   ]
-    .flatMap((copy) => (copy?.item ? [{ ...copy, item: copy.item }] : []))
+    .filter(({ item }) => item)
     .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt);
   const item = newest?.item;
   return useLoaded(

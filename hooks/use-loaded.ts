@@ -52,7 +52,16 @@ interface Paging {
 
 export type Paged<Data> = Loaded<Data> & Paging;
 
-export function usePaged<Data>(own: OwnQuery & Paging, found: Data | undefined): Paged<Data> {
-  const { hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = own;
-  return { ...useLoaded(own, found), hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage };
+/** Whether the pages still to load cannot be had, so the saved copy has to supply their rows. */
+export const lacksPages = (own: OwnQuery & Paging): boolean => own.hasNextPage && own.error !== null;
+
+/** `whole` says that `found` needs no further page, since the saved copy gave the rest. */
+export function usePaged<Data>(own: OwnQuery & Paging, found: Data | undefined, whole = false): Paged<Data> {
+  return {
+    ...useLoaded(own, found),
+    hasNextPage: own.hasNextPage && !whole,
+    isFetchingNextPage: own.isFetchingNextPage,
+    isFetchNextPageError: own.isFetchNextPageError && !whole,
+    fetchNextPage: own.fetchNextPage,
+  };
 }

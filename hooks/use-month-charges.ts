@@ -1,11 +1,12 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { api } from '@/lib/api';
-import { flushChargeDecisions } from '@/lib/outbox/flush';
+import { useEffect, useMemo } from 'react';
+import { queryClient } from '@/lib/api';
+import { monthCharges } from '@/lib/main-lists';
 import { applyToMonth, type ListedCharge, type MonthSummary } from '@/lib/outbox/month-overlay';
 import { holdsWholeMonth, matches, monthFromCopy, type MonthQuery } from '@/lib/outbox/month-view';
+import type { Month } from '@shared/domain/calendar';
 import { useSavedCharges } from './use-charge';
-import { prefersSaved, usePaged, type Paged } from './use-loaded';
+import { lacksPages, prefersSaved, usePaged, type Paged } from './use-loaded';
 import { useOverlay, type Pending } from './use-overlay';
 
 export type MonthCharge = Pending<ListedCharge>;
@@ -17,13 +18,7 @@ export function useMonthCharges({ month, filter = 'all', search = '' }: MonthQue
   const overlay = useOverlay();
   const saved = useSavedCharges();
   const own = useInfiniteQuery({
-    queryKey: [['charges', 'month'], query],
-    async queryFn({ pageParam }) {
-      await flushChargeDecisions();
-      return api.trpc.charges.month.query({ ...query, cursor: pageParam });
-    },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...monthCharges(query),
     // The figures stay while another filter of the same month loads.
     placeholderData: (previous, from) =>
       (from?.queryKey[1] as MonthQuery)?.month === month ? previous : undefined,
@@ -35,12 +30,15 @@ export function useMonthCharges({ month, filter = 'all', search = '' }: MonthQue
     (holdsWholeMonth(saved.data, month) || (own.isError && own.data === undefined))
       ? saved.data
       : undefined;
+  const needsRest = lacksPages(own);
 
   const data = useMemo(() => {
     const fromCopy = copy && monthFromCopy(copy, query, overlay.effects);
     const pages = fromCopy ? [fromCopy] : own.data && applyToMonth(own.data.pages, month, overlay.effects);
     if (!pages?.[0]) return undefined;
     const rows = new Map(pages.flatMap(({ items }) => items).map((charge) => [charge.id, charge]));
+    const rest = needsRest && saved.data ? monthFromCopy(saved.data, query, overlay.effects) : undefined;
+    for (const charge of rest?.items ?? []) if (!rows.has(charge.id)) rows.set(charge.id, charge);
     // An unsent decision may have moved a charge into this filter.
     for (const charge of overlay.effects.size > 0 ? (saved.data?.items ?? []) : [])
       if (overlay.effects.has(charge.id) && !rows.has(charge.id)) rows.set(charge.id, overlay.charge(charge));
@@ -49,8 +47,23 @@ export function useMonthCharges({ month, filter = 'all', search = '' }: MonthQue
       ...pages[0],
       items: items.map((charge) => ({ ...charge, pending: overlay.effects.has(charge.id) })),
     };
-  }, [copy, own.data, saved.data, month, query, overlay]);
+  }, [copy, needsRest, own.data, saved.data, month, query, overlay]);
 
-  const paged = usePaged(own, data);
-  return { ...paged, hasNextPage: paged.hasNextPage && !copy };
+  const restIsWhole = needsRest && saved.data !== undefined && holdsWholeMonth(saved.data, month);
+  return usePaged(own, data, copy !== undefined || restIsWhole);
+}
+
+/** Lets the screen on show finish drawing first. */
+const LOAD_AHEAD_DELAY_MS = 300;
+
+/** Fetches a month's first page once `ready`, so that its totals open without waiting for the network. */
+export function useMonthAhead(month: Month, ready: boolean): void {
+  useEffect(() => {
+    if (!ready) return;
+    const timer = setTimeout(
+      () => queryClient.prefetchInfiniteQuery(monthCharges({ month })),
+      LOAD_AHEAD_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [month, ready]);
 }

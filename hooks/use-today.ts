@@ -41,8 +41,20 @@ export function useNow(): Date {
   return new Date(useSyncExternalStore(onEachMinute, currentMinute));
 }
 
+const latestDays = new Map<string, { minute: number; day: Day }>();
+
+/** Every row of a list asks on every draw, and formatting a date is slow on phones. */
+function todayIn(timeZone: string): Day {
+  const minute = currentMinute();
+  const latest = latestDays.get(timeZone);
+  if (latest?.minute === minute) return latest.day;
+  const day = dayIn(new Date(minute), timeZone);
+  latestDays.set(timeZone, { minute, day });
+  return day;
+}
+
 /** Today in the given zone, or else in the user's own business's. It rolls over at midnight. */
 export function useToday(timeZone?: string): Day {
   const zone = useSessionStore(({ me }) => timeZone ?? me?.business?.timeZone ?? DEFAULT_TIME_ZONE);
-  return useSyncExternalStore(onEachMinute, () => dayIn(new Date(), zone));
+  return useSyncExternalStore(onEachMinute, () => todayIn(zone));
 }

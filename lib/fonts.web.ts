@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import regular from '@fontsource/inter/files/inter-latin-400-normal.woff2';
 import semiBold from '@fontsource/inter/files/inter-latin-600-normal.woff2';
 import bold from '@fontsource/inter/files/inter-latin-700-normal.woff2';
@@ -9,6 +10,8 @@ const swapped = (uri: string) => ({ uri, display: FontDisplay.SWAP });
 /** Browsers get the Latin subset, and draw with the system's font until it arrives. */
 export function useFontsReady(): boolean {
   useFonts({
+    // Otherwise each icon of the first screen is drawn twice: empty, and again when its font has loaded.
+    ...Ionicons.font,
     'Inter-Regular': swapped(regular),
     'Inter-SemiBold': swapped(semiBold),
     'Inter-Bold': swapped(bold),

@@ -4,16 +4,16 @@ import { View } from 'react-native';
 import { TabScreen } from '@/components/shell/tab-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
-import { List } from '@/components/ui/list';
 import { Notice } from '@/components/ui/notice';
-import { QueryState } from '@/components/ui/query-state';
+import { PagedList } from '@/components/ui/paged-list';
 import { useAgenda } from '@/hooks/use-agenda';
 import { useAttention } from '@/hooks/use-attention';
+import { useMonthAhead } from '@/hooks/use-month-charges';
 import { useBusiness } from '@/hooks/use-session';
 import { useToday } from '@/hooks/use-today';
 import { useDatePicker } from '@/lib/device/date-picker';
 import { router } from '@/lib/navigation';
-import { parseDay, type Day } from '@shared/domain/calendar';
+import { monthOf, parseDay, type Day } from '@shared/domain/calendar';
 import { capitalize, formatDayLong, formatDayRelative } from '@shared/domain/date-format';
 import { horizonFrom } from '@shared/domain/occurrences';
 import { SessionCard } from './session-card';
@@ -27,6 +27,7 @@ export function TodayScreen({ day: asked = '' }: { day?: string }): ReactElement
   const day = parseDay(asked).value ?? today;
   const agenda = useAgenda(day);
   const { toReviewCount } = useAttention();
+  useMonthAhead(monthOf(today), agenda.data !== undefined);
 
   const show = (next: Day): void => router.setParams({ day: next === today ? undefined : next });
   const add = (): void => router.push({ pathname: '/new-appointment', params: { day } });
@@ -51,10 +52,11 @@ export function TodayScreen({ day: asked = '' }: { day?: string }): ReactElement
         </>
       }
     >
-      <List
-        data={agenda.data?.items}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
+      <PagedList
+        query={agenda}
+        items={agenda.data ?? []}
+        keyOf={({ id }) => id}
+        renderItem={(item) => (
           <SessionCard
             session={item}
             timeZone={timeZone}
@@ -63,8 +65,8 @@ export function TodayScreen({ day: asked = '' }: { day?: string }): ReactElement
             onPress={() => router.push(`/appointment/${item.id}`)}
           />
         )}
-        ListHeaderComponent={
-          <View className="gap-2.5 pb-2.5">
+        header={
+          <>
             <View>
               {picker.element}
               <WeekStrip day={day} today={today} onChange={show} />
@@ -77,18 +79,15 @@ export function TodayScreen({ day: asked = '' }: { day?: string }): ReactElement
               />
             )}
             {day > horizonFrom(today) && <Notice title={t('schedule.today.beyondHorizon')} />}
-          </View>
+          </>
         }
-        ListEmptyComponent={
-          <QueryState query={agenda}>
-            {() => (
-              <EmptyState
-                icon="calendar-clear-outline"
-                title={t(day === today ? 'schedule.today.empty' : 'schedule.today.emptyOtherDay')}
-                action={{ label: t('schedule.today.add'), icon: 'add', onPress: add }}
-              />
-            )}
-          </QueryState>
+        firstRows={6}
+        empty={
+          <EmptyState
+            icon="calendar-clear-outline"
+            title={t(day === today ? 'schedule.today.empty' : 'schedule.today.emptyOtherDay')}
+            action={{ label: t('schedule.today.add'), icon: 'add', onPress: add }}
+          />
         }
       />
     </TabScreen>

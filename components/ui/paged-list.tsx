@@ -23,6 +23,8 @@ interface PagedListProps<Item> {
   footer?: ReactNode;
   empty: ReactElement;
   column?: string;
+  /** How many rows a phone shows under the header. They are drawn first, and the others a moment later. */
+  firstRows?: number;
 }
 
 /** An infinite query as a list: its first-load states, the next page near the end, and pull to refresh. */
@@ -35,6 +37,7 @@ export function PagedList<Item>({
   footer,
   empty,
   column,
+  firstRows,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const [refreshing, setRefreshing] = useState(false);
@@ -50,6 +53,7 @@ export function PagedList<Item>({
     <List
       data={items}
       column={column}
+      initialNumToRender={firstRows}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderItem(item, index)}
       refreshing={refreshing && query.fetchStatus === 'fetching'}

@@ -72,6 +72,7 @@ export function MonthScreen(): ReactElement {
       <PagedList
         query={query}
         items={items}
+        firstRows={4}
         keyOf={(charge) => charge.id}
         renderItem={(charge) => (
           <SelectableRow

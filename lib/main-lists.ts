@@ -1,0 +1,30 @@
+import { infiniteQueryOptions } from '@tanstack/react-query';
+import type { Day } from '@shared/domain/calendar';
+import { api } from './api';
+import { flushChargeDecisions } from './outbox/flush';
+import type { MonthQuery } from './outbox/month-view';
+
+/** About three screens of rows, so that a busy day or month opens as fast as a quiet one. */
+const limit = 25;
+
+export const AGENDA_KEY = ['appointments', 'list'];
+
+export const dayAgenda = (day: Day) =>
+  infiniteQueryOptions({
+    queryKey: [AGENDA_KEY, { day, limit }],
+    queryFn: ({ pageParam }) =>
+      api.trpc.appointments.list.query({ from: day, to: day, limit, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+
+export const monthCharges = ({ month, filter = 'all', search = '' }: MonthQuery) =>
+  infiniteQueryOptions({
+    queryKey: [['charges', 'month'], { month, filter, search }],
+    async queryFn({ pageParam }) {
+      await flushChargeDecisions();
+      return api.trpc.charges.month.query({ month, filter, search, limit, cursor: pageParam });
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
