@@ -14,17 +14,18 @@ let recovered: LocalFile | undefined;
 /** Picks a file for the screen at `href`, to which the next launch returns if the app is closed meanwhile. */
 export async function pickFileOn(href: string, source: FileSource): Promise<Picked> {
   if (!INTERRUPTIBLE) return pickFile(source);
-  await AsyncStorage.setItem(SCREEN_KEY, href);
+  await AsyncStorage.setItem(SCREEN_KEY, JSON.stringify({ href, since: Date.now() }));
   return pickFile(source).finally(() => AsyncStorage.removeItem(SCREEN_KEY));
 }
 
 /** Call once the user is signed in. */
 export async function resumeInterruptedPick(): Promise<void> {
-  const href = INTERRUPTIBLE && (await AsyncStorage.getItem(SCREEN_KEY));
-  if (!href) return;
+  const stored = INTERRUPTIBLE && (await AsyncStorage.getItem(SCREEN_KEY));
+  if (!stored) return;
   await AsyncStorage.removeItem(SCREEN_KEY);
+  const { href, since } = JSON.parse(stored) as { href: string; since: number };
   // Without the photo, the screen is still where the user was.
-  recovered = await pendingPhoto().catch(() => undefined);
+  recovered = await pendingPhoto(since).catch(() => undefined);
   router.navigate(href);
 }
 

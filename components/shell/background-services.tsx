@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { MessageDelivery } from '@/components/messages/message-delivery';
+import { useInterruptedPick } from '@/hooks/use-interrupted-pick';
 
 /** Mounted once while someone is signed in: the place for whatever works with no screen of its own. */
 export function BackgroundServices(): ReactElement {
+  useInterruptedPick();
   return <MessageDelivery />;
 }

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -21,9 +22,16 @@ export async function pickFile(source: FileSource): Promise<Picked> {
   return photo ? phoneFile(photo.uri) : 'cancelled';
 }
 
-/** The photo that the camera or the gallery handed to an app that Android had closed. It is given once. */
-export async function pendingPhoto(): Promise<LocalFile | undefined> {
+/** The photo of a choice that began at `since`, and during which Android closed the app. */
+export async function pendingPhoto(since: number): Promise<LocalFile | undefined> {
   const result = await getPendingResultAsync();
   const [photo] = (result && 'assets' in result && result.assets) || [];
-  return photo && phoneFile(photo.uri);
+  if (photo) return phoneFile(photo.uri);
+
+  // A killed process leaves no result, but the camera has still filled the empty file that it was given.
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  const taken = (folder.exists ? folder.list() : []).find(
+    (file) => file instanceof File && file.size > 0 && (file.modificationTime ?? 0) >= since,
+  );
+  return taken && phoneFile(taken.uri);
 }

@@ -22,6 +22,6 @@ export function pickFile(source: FileSource): Promise<Picked> {
   });
 }
 
-export async function pendingPhoto(): Promise<LocalFile | undefined> {
+export async function pendingPhoto(_since: number): Promise<LocalFile | undefined> {
   return undefined;
 }

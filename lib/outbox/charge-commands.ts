@@ -1,11 +1,9 @@
 import type { Day } from '@shared/domain/calendar';
-import type { ChargeEventDetail } from '@shared/domain/charge-event';
-import { balanceOf, statusAfterPayment, statusAfterRevert } from '@shared/domain/charge-state';
 import { formatMonth } from '@shared/domain/date-format';
-import { dayIn } from '@shared/domain/zone';
 import { t } from '@shared/i18n';
-import { livePayments, type ChargeDetail } from './charge-overlay';
-import type { ChargeCommand, ChargeEffect, ChargeFacts } from './command';
+import { payment, rejection, reversal, undoing } from './charge-effects';
+import type { ChargeDetail } from './charge-overlay';
+import type { ChargeCommand } from './command';
 import type { ListedCharge } from './month-overlay';
 import { submit, withdraw, type Submitted } from '.';
 
@@ -13,60 +11,6 @@ export interface Decided extends Submitted {
   /** Puts the charges back as they were, whether or not the decision has been sent. */
   undo: () => Promise<void>;
 }
-
-function factsOf(charge: ChargeFacts): ChargeFacts {
-  const { id, month, version, status, amountCents, paidCents, balanceCents } = charge;
-  const { paidAt, lastPaidOn, rejectReason, voidedAt, pendingReceipt } = charge;
-  return {
-    id,
-    month,
-    version,
-    status,
-    amountCents,
-    paidCents,
-    balanceCents,
-    paidAt,
-    lastPaidOn,
-    rejectReason,
-    voidedAt,
-    pendingReceipt,
-  };
-}
-
-function effectOf(charge: ChargeFacts, change: Partial<ChargeFacts>, event: ChargeEventDetail): ChargeEffect {
-  const after = { ...factsOf(charge), ...change, version: charge.version + 1 };
-  const at = new Date().toISOString();
-  return { before: factsOf(charge), after: { ...after, balanceCents: balanceOf(after) }, event, at };
-}
-
-const todayFor = ({ business }: ListedCharge): Day => dayIn(new Date(), business.timeZone);
-
-function payment(
-  charge: ListedCharge,
-  amountCents = balanceOf(charge),
-  paidOn = todayFor(charge),
-): ChargeEffect {
-  const status = statusAfterPayment(charge, amountCents);
-  const reopened = { status, rejectReason: null, pendingReceipt: null };
-  if (amountCents === 0) return effectOf(charge, reopened, { kind: 'receiptUnused' });
-  return effectOf(
-    charge,
-    {
-      ...reopened,
-      paidCents: charge.paidCents + amountCents,
-      paidAt: status === 'paid' ? new Date().toISOString() : null,
-      lastPaidOn: paidOn > (charge.lastPaidOn ?? '') ? paidOn : charge.lastPaidOn,
-    },
-    { kind: 'paid', amountCents, paidOn, withReceipt: charge.pendingReceipt !== null },
-  );
-}
-
-const rejection = (charge: ListedCharge, reason: string): ChargeEffect =>
-  effectOf(
-    charge,
-    { status: 'rejected', rejectReason: reason, pendingReceipt: null },
-    { kind: 'rejected', reason },
-  );
 
 const seen = ({ id, version }: ListedCharge): { id: string; version: number } => ({ id, version });
 
@@ -89,7 +33,7 @@ async function decide(command: ChargeCommand, label: string): Promise<Decided> {
     await submit({
       procedure: 'charges.undo',
       input: { undoes: submitted.id },
-      effects: command.effects.map(({ before, after }) => effectOf(after, before, { kind: 'undone' })),
+      effects: command.effects.map(undoing),
       label: t('offline.command.undo', { subject: label }),
     });
   }
@@ -125,24 +69,10 @@ export function reject(charge: ListedCharge, reason: string): Promise<Decided> {
 
 /** Takes back the latest payment. */
 export function revert(charge: ChargeDetail): Promise<Submitted> {
-  const kept = livePayments(charge);
-  const amountCents = kept.pop()?.amountCents ?? 0;
-  const change = {
-    status: statusAfterRevert(charge),
-    paidCents: charge.paidCents - amountCents,
-    paidAt: null,
-    lastPaidOn:
-      kept
-        .map(({ paidOn }) => paidOn)
-        .sort()
-        .at(-1) ?? null,
-    rejectReason: null,
-  };
-  const effects = [effectOf(charge, change, { kind: 'reverted', amountCents })];
   return submit({
     procedure: 'charges.revert',
     input: seen(charge),
-    effects,
+    effects: [reversal(charge)],
     label: labelOf('revert', [charge]),
   });
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import { createQueue } from '../work-queue';
 import { ENTRY_FORMAT, type Entry } from './command';
 
 interface Outbox {
@@ -42,13 +43,7 @@ export interface Edit {
   alongside?: () => void;
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-function inTurn(work: () => Promise<void>): Promise<void> {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
-}
+const inTurn = createQueue();
 
 /** Edits one user's stored entries, one edit at a time. `decide` sees what other tabs have stored too. */
 export function editOutbox(userId: string, decide: (entries: Entry[]) => Edit): Promise<void> {

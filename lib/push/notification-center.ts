@@ -5,6 +5,7 @@ import { notifier } from '../device/notifier';
 import { onSignOut } from '../session';
 import { currentToken } from '../session/session-store';
 import { toast } from '../toast';
+import { createQueue } from '../work-queue';
 import { openTarget, pathOf, targetOf, type MessageTarget } from './message-target';
 import type { PushMessage } from './push-gateway';
 
@@ -20,13 +21,7 @@ interface Ledger {
   scheduled: { key: string; at: number }[];
 }
 
-let queue: Promise<unknown> = Promise.resolve();
-
-function inTurn(work: () => Promise<void>): Promise<void> {
-  const done = queue.then(work);
-  queue = done.catch(() => undefined);
-  return done;
-}
+const inTurn = createQueue();
 
 /** A scheduled reminder counts as shown once its time has come and the system no longer holds it. */
 function withLedger(change: (ledger: Ledger, waiting: string[]) => Promise<Ledger>): Promise<void> {
@@ -91,8 +86,4 @@ export function scheduleLocalReminders(charges: readonly KnownCharge[]): Promise
   });
 }
 
-onSignOut(() =>
-  inTurn(async () => {
-    await Promise.all([notifier.clear(), AsyncStorage.removeItem(STORAGE_KEY)]);
-  }),
-);
+onSignOut(() => inTurn(() => Promise.all([notifier.clear(), AsyncStorage.removeItem(STORAGE_KEY)])));

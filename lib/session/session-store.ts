@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { Mode } from '@shared/domain/business';
 import type { Me } from '../api/types';
 
-export interface Session {
+export interface SessionState {
   status: 'loading' | 'signedOut' | 'signedIn';
   token: string | null;
   /** Kept in memory after sign-out, for the screens that are still sliding away. */
@@ -13,7 +13,7 @@ export interface Session {
   expired: boolean;
 }
 
-export const useSessionStore = create<Session>(() => ({
+export const useSessionStore = create<SessionState>(() => ({
   status: 'loading',
   token: null,
   me: null,
@@ -28,6 +28,6 @@ export function expireToken(token: string): void {
   if (token === currentToken()) useSessionStore.setState({ expired: true });
 }
 
-export function modeOf({ me, chosenMode }: Session): Mode {
+export function modeOf({ me, chosenMode }: SessionState): Mode {
   return me?.business ? (chosenMode ?? me.user.lastMode) : 'client';
 }

@@ -1,16 +1,21 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
-import { requestCameraPermissionsAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { cached, disk } from '../support/fake-file-system';
 import { owingFamily } from '../support/owing';
-import { fakeBackend, network, renderApp } from '../support/render-app';
+import { fakeBackend, network, renderApp, restartApp } from '../support/render-app';
 
 jest.mock('expo-file-system', () => jest.requireActual('../support/fake-file-system'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('../support/fake-image-manipulator'));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+}));
 
 const backend = fakeBackend();
 const { pngFile, pdfFile } = globalThis.requireOutsideJest('./receipt-files.ts');
@@ -53,6 +58,33 @@ test('a client copies the Pix code and, denied the camera, sends a file that out
   expect(getDocumentAsync).toHaveBeenCalledTimes(1);
   expect((await client.api.charges.get.query({ id: ids[0] })).receipts).toHaveLength(1);
 });
+
+if (Platform.OS === 'android')
+  test.each(['closed', 'killed'])(
+    'a photo taken while Android %s the app comes back on the screen that asked for it',
+    async (how) => {
+      cached('ImagePicker/earlier.png', 'another receipt');
+      const { client, ids } = await owingFamily(backend, { months: ['2026-12', '2027-01'] });
+      await renderApp(`/send-receipt?chargeIds=${ids}`, { as: client });
+      requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+      launchCameraAsync.mockClear().mockReturnValue(new Promise(() => {}));
+      await press('Câmera');
+      await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+
+      const uri = cached(how === 'closed' ? 'elsewhere.png' : 'ImagePicker/photo.png', await pngFile());
+      getPendingResultAsync.mockResolvedValue(
+        how === 'closed' ? { canceled: false, assets: [{ uri }] } : null,
+      );
+      await restartApp();
+      await screen.findByText('Trocar por outro');
+      await press('Enviar comprovante');
+      await waitFor(async () =>
+        expect((await client.api.charges.get.query({ id: ids[1] })).receipts).toMatchObject([
+          { chargeIds: expect.arrayContaining(ids) },
+        ]),
+      );
+    },
+  );
 
 test('a PDF with a password is refused as soon as the viewer meets it', async () => {
   const { client, ids } = await owingFamily(backend);

@@ -4,6 +4,7 @@ import { network } from './fake-network';
 /** File contents by URI. Uploads read from the same map. */
 export const disk = network.files;
 const folders = new Set();
+const writtenAt = new Map();
 
 const join = (parts) =>
   parts
@@ -20,6 +21,9 @@ export class File {
   get size() {
     return disk.get(this.uri)?.length ?? 0;
   }
+  get modificationTime() {
+    return writtenAt.get(this.uri) ?? null;
+  }
   async bytes() {
     if (!this.exists) throw new Error('No such file');
     return new Uint8Array(disk.get(this.uri));
@@ -31,6 +35,7 @@ export class File {
   }
   write(content) {
     disk.set(this.uri, Buffer.from(content));
+    writtenAt.set(this.uri, Date.now());
   }
   delete() {
     if (!disk.delete(this.uri)) throw new Error('No such file');
@@ -49,6 +54,10 @@ export class Directory {
   }
   get exists() {
     return folders.has(this.uri) || [...disk.keys()].some((uri) => uri.startsWith(`${this.uri}/`));
+  }
+  list() {
+    if (!this.exists) throw new Error('No such folder');
+    return [...disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
   }
   create({ idempotent } = {}) {
     if (this.exists && !idempotent) throw new Error('The folder already exists');

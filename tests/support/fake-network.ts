@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
 
 const BOUNDARY = 'fake-network-boundary';
@@ -26,7 +27,7 @@ export const network = {
 
   /** Cuts the network and waits for the server's last answers, so that it can close with no call under way. */
   async drain() {
-    network.connected = false;
+    network.cut();
     await Promise.allSettled(delivered.splice(0));
   },
 
@@ -45,7 +46,7 @@ const netInfoState = () => ({
 
 function setConnected(connected) {
   network.connected = connected;
-  if (!connected) streams.forEach((stream) => stream.destroy());
+  if (!connected) streams.forEach((drop) => drop());
   listeners.forEach((listener) => listener(netInfoState()));
 }
 
@@ -111,16 +112,21 @@ export function transport(request) {
 export function fetch(url, { headers, signal }) {
   return new Promise((resolve, reject) => {
     if (!network.connected || !network.serverUrl) throw new Error('The network is cut');
-    const stream = httpRequest(onTestServer(url), { headers, agent: false }, (response) => {
+    const request = httpRequest(onTestServer(url), { headers, agent: false }).on('error', reject);
+    const answered = once(request.end(), 'response');
+    delivered.push(answered);
+    // The connection is dropped only once the server has answered, so that `drain` can wait for that.
+    function drop() {
+      streams.delete(drop);
+      reject(new Error('Aborted'));
+      answered.then(() => request.destroy(), reject);
+    }
+    streams.add(drop);
+    signal.addEventListener('abort', drop);
+    answered.then(([response]) => {
       const chunks = response[Symbol.asyncIterator]();
       const status = response.statusCode;
       resolve({ status, ok: status === 200, body: { getReader: () => ({ read: () => chunks.next() }) } });
-    });
-    streams.add(stream);
-    stream
-      .on('error', reject)
-      .on('close', () => streams.delete(stream))
-      .end();
-    signal.addEventListener('abort', () => stream.destroy());
+    }, reject);
   });
 }
