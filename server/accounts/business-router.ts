@@ -7,7 +7,7 @@ import { businessCreate, businessUpdate } from '@shared/schemas/account';
 import { announceToClients } from '../clients/linking';
 import { only } from '../db/rows';
 import { badInput, conflict } from '../errors';
-import { rezoneSchedule } from '../schedule/editing';
+import { rezoneSchedule } from '../schedule/rezoning';
 import { ownerProcedure, router, userProcedure } from '../trpc';
 
 export const businessRouter = router({

@@ -9,8 +9,8 @@ import { ownerProcedure, router, userProcedure } from '../trpc';
 import { getEntry, listEntries } from './agenda';
 import { bookAppointment, saveNote } from './booking';
 import { changeSession, move, statusChange } from './changes';
-import { suggestStarts } from './clashes';
 import { getSession, listMySessions } from './client-sessions';
+import { suggestStarts } from './suggestions';
 
 export const appointmentsRouter = router({
   list: ownerProcedure

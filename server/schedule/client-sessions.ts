@@ -6,7 +6,7 @@ import type { Database } from '../db/store';
 import { found } from '../errors';
 import type { Caller } from '../runtime';
 import { byStart, SESSION_COLUMNS, type AgendaEntry } from './agenda';
-import { endsAfter } from './clashes';
+import { endsAfter } from './busy-times';
 
 /** An appointment as its client sees it: these fields and no others. */
 export interface ClientSession extends Pick<AgendaEntry, keyof typeof SESSION_COLUMNS> {

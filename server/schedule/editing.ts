@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq } from 'drizzle-orm';
-import { clients, enrollments, services, type Enrollment } from '@/drizzle/schema';
+import { eq } from 'drizzle-orm';
+import { enrollments, type Enrollment } from '@/drizzle/schema';
 import { monthOf, type Day } from '@shared/domain/calendar';
 import { termsIn, type TermsHistory } from '@shared/domain/enrollment';
 import type { EnrollmentUpdate } from '@shared/schemas/schedule';
@@ -69,25 +69,8 @@ export async function editEnrollment(
       .where(eq(enrollments.id, before.id))
       .returning(),
   );
-  const regenerated = await regenerate(write, enrollment, service.durationMin);
+  const regenerated = only(await regenerate(write, [{ enrollment, durationMin: service.durationMin }]));
   if (regenerated.removed.length > 0) await tellSlotsChanged(write, client);
   await announceChange(tx, [client.linkedUserId]);
   return reportSaved(write, enrollment.id, regenerated);
-}
-
-/** After a change of time zone, which `write.business` already has: weekly slots keep their wall times. */
-export async function rezoneSchedule(write: BusinessWrite): Promise<void> {
-  const { tx, business } = write;
-  await topUpBusiness(write);
-  const running = await tx
-    .select({ enrollment: enrollments, durationMin: services.durationMin, userId: clients.linkedUserId })
-    .from(enrollments)
-    .innerJoin(services, eq(services.id, enrollments.serviceId))
-    .innerJoin(clients, eq(clients.id, enrollments.clientId))
-    .where(and(eq(enrollments.businessId, business.id), eq(enrollments.active, true)));
-  for (const { enrollment, durationMin } of running) await regenerate(write, enrollment, durationMin);
-  await announceChange(
-    tx,
-    running.map(({ userId }) => userId),
-  );
 }

@@ -2,7 +2,6 @@ import { enrollments } from '@/drizzle/schema';
 import { monthOf, type Day } from '@shared/domain/calendar';
 import type { EnrollmentDates } from '@shared/domain/enrollment';
 import { horizonFrom, occurrencesBetween, pastOccurrences } from '@shared/domain/occurrences';
-import { endOf, overlap } from '@shared/domain/slots';
 import { t } from '@shared/i18n';
 import type { EnrollmentCreate } from '@shared/schemas/schedule';
 import type { BusinessWrite } from '../business-write';
@@ -10,7 +9,7 @@ import { only } from '../db/rows';
 import { badInput } from '../errors';
 import { announceChange } from '../messages/announce';
 import { getBookableClient, getBookableService } from './bookable';
-import { busyBetween } from './clashes';
+import { findClashes } from './clashes';
 import { getEnrollment, type EnrollmentView } from './enrollment-views';
 import { insertSessions, sessionsFor, type GeneratedSession } from './generation';
 
@@ -30,26 +29,18 @@ export function runsOn(today: Day, { endDate }: EnrollmentDates): boolean {
   return endDate === null || endDate >= today;
 }
 
-async function findClashes(
-  { tx, business }: BusinessWrite,
-  added: GeneratedSession[],
-): Promise<SavedEnrollment['clashes']> {
-  const [first, last] = [added[0], added.at(-1)];
-  if (!first || !last) return [];
-  const busy = await busyBetween(tx, business, first.start, endOf(last));
-  return added.flatMap((session) => {
-    const other = busy.find((each) => each.id !== session.id && overlap(each, session));
-    return other ? [{ appointmentId: session.id, start: session.start, clientName: other.clientName }] : [];
-  });
-}
-
 export async function reportSaved(
   write: BusinessWrite,
   id: string,
   { added, keptCount }: { added: GeneratedSession[]; keptCount: number },
 ): Promise<SavedEnrollment> {
   const view = await getEnrollment(write.tx, write.business.id, id, write.today);
-  return { ...view, createdCount: added.length, keptCount, clashes: await findClashes(write, added) };
+  const clashes = (await findClashes(write, added)).map(({ session, other }) => ({
+    appointmentId: session.id,
+    start: session.start,
+    clientName: other.clientName,
+  }));
+  return { ...view, createdCount: added.length, keptCount, clashes };
 }
 
 export async function enroll(write: BusinessWrite, input: EnrollmentCreate): Promise<SavedEnrollment> {

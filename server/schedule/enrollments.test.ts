@@ -139,9 +139,28 @@ describe('editing', () => {
       '2027-01-07T14:00:00.000Z',
     ]);
   });
+
+  test('a new time zone keeps a session of today whose wall time is already past there', async () => {
+    await enroll({ slots: [{ weekday: 3, time: '09:30' }] });
+    await pro.api.business.update.mutate({ timeZone: 'America/Noronha' });
+    expect(await starts('2027-01-06', '2027-01-13')).toEqual([
+      at('2027-01-06 09:30'),
+      at('2027-01-13 08:30'),
+    ]);
+  });
 });
 
 describe('prices', () => {
+  test('a new time zone reprices a coming session that it takes into another month, and no past one', async () => {
+    const enrollment = await enroll({ startDate: '2026-12-01', amountCents: 10_000 });
+    await edit(enrollment, { amountCents: 18_000, fromMonth: '2027-01' });
+    await edit(enrollment, { amountCents: 20_000, fromMonth: '2027-02' });
+    const sessions = [await book('2026-12-31 23:00'), await book('2027-01-31 23:00')];
+    await pro.api.business.update.mutate({ timeZone: 'Europe/Lisbon' });
+    const saved = await Promise.all(sessions.map(({ id }) => pro.api.appointments.get.query({ id })));
+    expect(saved.map(({ priceCents }) => priceCents)).toEqual([10_000, 20_000]);
+  });
+
   test('a raise applies from its month to generated, extra and moved sessions', async () => {
     const enrollment = await enroll();
     expect(await edit(enrollment, { amountCents: 20_000, fromMonth: '2027-02' })).toMatchObject({

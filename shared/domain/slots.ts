@@ -33,9 +33,10 @@ export function endOf(booking: Booking): Date {
 }
 
 /** One may begin at the very minute that the other ends. */
+const meet = (a: Span, b: Span): boolean => a.from < b.until && b.from < a.until;
+
 export function overlap(one: Booking, other: Booking): boolean {
-  const [a, b] = [spanOf(one), spanOf(other)];
-  return a.from < b.until && b.from < a.until;
+  return meet(spanOf(one), spanOf(other));
 }
 
 /** A day's working periods in order, with those that touch joined. */
@@ -63,13 +64,15 @@ export function suggestionLimit(after: Date): Date {
 export function freeStarts(week: WorkingWeek, busy: Booking[], durationMin: number, after: Date): Date[] {
   const limit = suggestionLimit(after);
   const lastDay = dayIn(limit, week.timeZone);
+  const taken = busy.map(spanOf);
   const starts: Date[] = [];
   for (let day = dayIn(after, week.timeZone); day <= lastDay; day = addDays(day, 1)) {
     for (const { from, until } of workingSpans(week, day)) {
       for (let at = from; at + durationMin * MINUTE_MS <= until; at += STEP_MS) {
         const start = new Date(at);
         if (start <= after || start > limit) continue;
-        if (!busy.some((booking) => overlap(booking, { start, durationMin }))) starts.push(start);
+        const wanted = spanOf({ start, durationMin });
+        if (!taken.some((span) => meet(span, wanted))) starts.push(start);
         if (starts.length === SUGGESTION_COUNT) return starts;
       }
     }
