@@ -1,8 +1,10 @@
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
-import { businesses, charges, clients, isUnpaid, receipts, users } from '@/drizzle/schema';
+import { and, eq, inArray, or } from 'drizzle-orm';
+import { appointments, businesses, charges, clients, isUnpaid, receipts, users } from '@/drizzle/schema';
+import { balanceCents } from '../billing/totals';
 import { isClientOf } from '../clients/client-list';
 import { announceToClients, lockAccounts } from '../clients/linking';
 import { only } from '../db/rows';
+import type { Database } from '../db/store';
 import { announceChange } from '../messages/announce';
 import type { Caller } from '../runtime';
 
@@ -17,9 +19,7 @@ export interface BusinessHoldings {
 export async function businessHoldings({ db, ownBusiness: business }: Caller): Promise<BusinessHoldings | null> {
   if (!business) return null;
   const unpaid = await db
-    .select({
-      balanceCents: sql`coalesce(sum(${charges.amountCents} - ${charges.paidCents}), 0)`.mapWith(Number),
-    })
+    .select({ balanceCents })
     .from(charges)
     .where(and(eq(charges.businessId, business.id), isUnpaid(charges)));
   return {
@@ -28,6 +28,12 @@ export async function businessHoldings({ db, ownBusiness: business }: Caller): P
     charges: await db.$count(charges, eq(charges.businessId, business.id)),
     receipts: await db.$count(receipts, eq(receipts.businessId, business.id)),
   };
+}
+
+/** Charges first, so that no line has to be told that its session is gone. */
+async function deleteHistory(tx: Database, businessId: string): Promise<void> {
+  await tx.delete(charges).where(eq(charges.businessId, businessId));
+  await tx.delete(appointments).where(eq(appointments.businessId, businessId));
 }
 
 /** The foreign keys do the rest: the business goes with its owner, and other businesses only lose the link. */
@@ -44,10 +50,14 @@ export function deleteAccount({ db, user }: Caller): Promise<void> {
       .where(or(eq(businesses.ownerUserId, user.id), inArray(businesses.id, asClient)))
       .orderBy(businesses.id)
       .for('no key update');
-    await lockAccounts(tx);
-
     const own = affected.find((business) => business.ownerUserId === user.id);
-    if (own) await announceToClients(tx, own.id);
+    if (own) {
+      await announceToClients(tx, own.id);
+      // The bulk goes before the accounts are locked, since every sign-in waits for that lock.
+      await deleteHistory(tx, own.id);
+    }
+
+    await lockAccounts(tx);
     await announceChange(tx, [user.id, ...affected.map((business) => business.ownerUserId)]);
     await tx.delete(users).where(eq(users.id, user.id));
   });

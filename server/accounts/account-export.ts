@@ -1,5 +1,4 @@
-import { eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import {
   appointments,
   chargeEvents,
@@ -19,40 +18,13 @@ import {
 import { listProfessionals } from '../clients/professionals';
 import { isAnyOf } from '../db/rows';
 import type { Database } from '../db/store';
+import { EXTENSIONS } from '../receipts/files/extensions';
 import type { Caller } from '../runtime';
+import { idsOf, jsonRows } from './export-rows';
 
 interface ExportedFile {
   name: string;
   input: string | Uint8Array | AsyncIterable<string>;
-}
-
-const ROWS_AT_ONCE = 1_000;
-const EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png', 'application/pdf': 'pdf' };
-
-/** A JSON array with a row to a line, read in batches. Without `allowed`, every column goes. */
-async function* jsonRows<Table extends PgTable & { id: PgColumn }>(
-  db: Database,
-  table: Table,
-  where: SQL,
-  allowed?: (keyof Table['_']['columns'])[],
-): AsyncGenerator<string> {
-  const source: PgTable = table;
-  const columns = Object.entries(getTableColumns(source)).filter(([key]) => allowed?.includes(key) ?? true);
-  const keys = await db.select({ id: table.id }).from(source).where(where).orderBy(table.id);
-  const ids = keys.map((key) => String(key.id));
-  let separator = '\n';
-  yield '[';
-  for (let from = 0; from < ids.length; from += ROWS_AT_ONCE) {
-    const rows = await db
-      .select(Object.fromEntries(columns))
-      .from(source)
-      .where(isAnyOf(table.id, ids.slice(from, from + ROWS_AT_ONCE)))
-      .orderBy(table.id);
-    if (rows.length === 0) continue;
-    yield separator + rows.map((row) => JSON.stringify(row)).join(',\n');
-    separator = ',\n';
-  }
-  yield '\n]\n';
 }
 
 const jsonFile = (name: string, value: unknown): ExportedFile => ({
@@ -61,56 +33,63 @@ const jsonFile = (name: string, value: unknown): ExportedFile => ({
 });
 
 /** Both sides see the same of a charge. */
-function* chargeFiles(db: Database, folder: string, where: SQL): Generator<ExportedFile> {
-  const ids = db.select({ id: charges.id }).from(charges).where(where);
+async function* chargeFiles(db: Database, folder: string, where: SQL): AsyncGenerator<ExportedFile> {
+  const ids = await idsOf(db, charges, where, charges.month);
   yield {
     name: `${folder}/cobrancas.json`,
-    input: jsonRows(db, charges, where, [
-      'id',
-      'clientId',
-      'month',
-      'amountCents',
-      'paidCents',
-      'dueDate',
-      'status',
-      'issuedAt',
-      'paidAt',
-      'rejectReason',
-      'voidedAt',
-      'voidReason',
-    ]),
+    input: jsonRows(db, charges, {
+      ids,
+      allowed: [
+        'id',
+        'clientId',
+        'month',
+        'amountCents',
+        'paidCents',
+        'dueDate',
+        'status',
+        'issuedAt',
+        'paidAt',
+        'rejectReason',
+        'voidedAt',
+        'voidReason',
+      ],
+    }),
   };
   yield {
     name: `${folder}/itens.json`,
-    input: jsonRows(db, chargeLines, inArray(chargeLines.chargeId, ids), [
-      'chargeId',
-      'position',
-      'kind',
-      'description',
-      'amountCents',
-      'month',
-      'enrollmentId',
-      'appointmentId',
-    ]),
+    input: jsonRows(db, chargeLines, {
+      ids,
+      by: chargeLines.chargeId,
+      thenBy: chargeLines.position,
+      allowed: [
+        'chargeId',
+        'position',
+        'kind',
+        'description',
+        'amountCents',
+        'month',
+        'enrollmentId',
+        'appointmentId',
+      ],
+    }),
   };
   yield {
     name: `${folder}/pagamentos.json`,
-    input: jsonRows(db, payments, inArray(payments.chargeId, ids), [
-      'chargeId',
-      'amountCents',
-      'paidOn',
-      'receiptId',
-      'revertedAt',
-    ]),
+    input: jsonRows(db, payments, {
+      ids,
+      by: payments.chargeId,
+      thenBy: payments.chargeVersion,
+      allowed: ['chargeId', 'amountCents', 'paidOn', 'receiptId', 'revertedAt'],
+    }),
   };
   yield {
     name: `${folder}/historico.json`,
-    input: jsonRows(db, chargeEvents, inArray(chargeEvents.chargeId, ids), [
-      'chargeId',
-      'actor',
-      'at',
-      'detail',
-    ]),
+    input: jsonRows(db, chargeEvents, {
+      ids,
+      by: chargeEvents.chargeId,
+      thenBy: chargeEvents.id,
+      allowed: ['chargeId', 'actor', 'at', 'detail'],
+    }),
   };
 }
 
@@ -139,15 +118,16 @@ async function* receiptFolder(db: Database, folder: string, where: SQL): AsyncGe
 
 async function* businessFiles(db: Database, business: Business): AsyncGenerator<ExportedFile> {
   yield jsonFile('negocio/negocio.json', business);
-  const tables = {
-    clientes: clients,
-    servicos: services,
-    matriculas: enrollments,
-    atendimentos: appointments,
-    lembretes: reminders,
-  };
-  for (const [name, table] of Object.entries(tables)) {
-    yield { name: `negocio/${name}.json`, input: jsonRows(db, table, eq(table.businessId, business.id)) };
+  const tables = [
+    ['clientes', clients, clients.foldedName],
+    ['servicos', services, services.name],
+    ['matriculas', enrollments, enrollments.startDate],
+    ['atendimentos', appointments, appointments.start],
+    ['lembretes', reminders, reminders.day],
+  ] as const;
+  for (const [name, table, order] of tables) {
+    const ids = await idsOf(db, table, eq(table.businessId, business.id), order);
+    yield { name: `negocio/${name}.json`, input: jsonRows(db, table, { ids }) };
   }
   yield* chargeFiles(db, 'negocio', eq(charges.businessId, business.id));
   yield* receiptFolder(db, 'negocio', eq(receipts.businessId, business.id));
@@ -163,20 +143,26 @@ async function* clientFiles(caller: Caller): AsyncGenerator<ExportedFile> {
   yield jsonFile('cliente/profissionais.json', professionals);
   yield {
     name: 'cliente/aulas.json',
-    input: jsonRows(db, appointments, sessions, [
-      'id',
-      'clientId',
-      'serviceId',
-      'start',
-      'durationMin',
-      'status',
-      'rescheduledFrom',
-      'cancelledBy',
-    ]),
+    input: jsonRows(db, appointments, {
+      ids: await idsOf(db, appointments, sessions, appointments.start),
+      allowed: [
+        'id',
+        'clientId',
+        'serviceId',
+        'start',
+        'durationMin',
+        'status',
+        'rescheduledFrom',
+        'cancelledBy',
+      ],
+    }),
   };
   yield {
     name: 'cliente/servicos.json',
-    input: jsonRows(db, services, inArray(services.id, serviceIds), ['id', 'name']),
+    input: jsonRows(db, services, {
+      ids: await idsOf(db, services, inArray(services.id, serviceIds), services.name),
+      allowed: ['id', 'name'],
+    }),
   };
   yield* chargeFiles(db, 'cliente', isAnyOf(charges.clientId, ids));
   yield* receiptFolder(
@@ -195,13 +181,10 @@ export async function* exportedFiles(
   yield jsonFile('conta.json', { exportedAt: now, ...user });
   yield {
     name: 'mensagens.json',
-    input: jsonRows(db, messages, eq(messages.userId, user.id), [
-      'kind',
-      'title',
-      'body',
-      'chargeIds',
-      'createdAt',
-    ]),
+    input: jsonRows(db, messages, {
+      ids: await idsOf(db, messages, eq(messages.userId, user.id), messages.position),
+      allowed: ['kind', 'title', 'body', 'chargeIds', 'createdAt'],
+    }),
   };
   if (business) yield* businessFiles(db, business);
   yield* clientFiles(caller);

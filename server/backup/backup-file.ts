@@ -1,6 +1,8 @@
+import { once } from 'node:events';
 import { createReadStream, createWriteStream, rmSync } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import { createGunzip, createGzip } from 'node:zlib';
+import { setImmediate } from 'node:timers/promises';
+import { createGunzip, createGzip, type ZlibOptions } from 'node:zlib';
 import split from 'split2';
 import { z } from 'zod';
 import { publish } from '../db/durable-files';
@@ -32,15 +34,17 @@ export async function writeBackupFile(
   fill: (add: AddBatch) => Promise<void>,
 ): Promise<void> {
   const draft = `${path}.partial`;
-  const gzip = createGzip({ level: 1 });
+  const gzip = createGzip({
+    level: 1,
+    chunkSize: CHUNK_BYTES,
+    writableHighWaterMark: 4 * CHUNK_BYTES,
+  } as ZlibOptions);
   const written = pipeline(gzip, createWriteStream(draft, { mode: 0o600 }));
-  const writeLine = (name: string, json: string): Promise<void> =>
-    Promise.race([
-      written,
-      new Promise<void>((resolve, reject) =>
-        gzip.write(`${name}\t${json}\n`, (error) => (error ? reject(error) : resolve())),
-      ),
-    ]);
+  // Waits only when the buffer is full, so that compressing overlaps with reading the database.
+  async function writeLine(name: string, json: string): Promise<void> {
+    const room = gzip.write(`${name}\t${json}\n`);
+    await Promise.race([written, room ? setImmediate() : once(gzip, 'drain')]);
+  }
   try {
     await writeLine(HEADER, JSON.stringify({ format: FORMAT, migrations }));
     await fill(({ table, rows }) => writeLine(table, rows));

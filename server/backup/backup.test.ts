@@ -36,10 +36,15 @@ async function emptyDatabase() {
   return store.db;
 }
 
-test('every row comes back as it was', async () => {
+const KEYS = sql`
+  select indexdef from pg_indexes where schemaname = 'public' union all
+  select conname || pg_get_constraintdef(oid) from pg_constraint where contype = 'f' order by 1`;
+
+test('every row, index and foreign key comes back as it was', async () => {
   const db = await emptyDatabase();
   await restore(db, await checkBackup(file));
   expect(await everyRow(db)).toEqual(await everyRow(server.db));
+  expect(await queryRows(db, KEYS)).toEqual(await queryRows(server.db, KEYS));
 });
 
 test('a backup from before a migration is restored and then migrated', async () => {

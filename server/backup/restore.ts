@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import { users } from '@/drizzle/schema';
 import { isKnownSchema, migrate, readMigrations, type Migration } from '../db/migrations';
 import { queryRows } from '../db/raw-query';
@@ -33,6 +33,30 @@ async function continueSequences(tx: Database, tables: Set<string>): Promise<voi
   }
 }
 
+/**
+ * Drops the foreign keys and plain indexes, and answers the statements that put them back.
+ * Building each once, after the rows are in, is far quicker than keeping it up row by row.
+ */
+async function setKeysAside(tx: Database): Promise<string[]> {
+  const tables = sql`${sql.param(tablesParentsFirst().map(getTableName))}::text[]`;
+  const keys = await queryRows<{ drop: string; create: string }>(
+    tx,
+    sql`select indexrelid as oid, format('drop index %s', indexrelid::regclass) as drop,
+          pg_get_indexdef(indexrelid) as create
+        from pg_index
+        where indrelid::regclass::text = any(${tables})
+          and not exists (select from pg_constraint where conindid = indexrelid)
+        union all
+        select oid, format('alter table %s drop constraint %I', conrelid::regclass, conname),
+          format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid))
+        from pg_constraint
+        where contype = 'f' and conrelid::regclass::text = any(${tables})
+        order by oid`,
+  );
+  for (const key of keys) await tx.execute(sql.raw(key.drop));
+  return keys.map((key) => key.create);
+}
+
 /** In one transaction: rebuilds the backup's own schema, loads its rows, then migrates them to today's. */
 export async function restore(
   db: Database,
@@ -54,6 +78,7 @@ export async function restore(
     );
     await migrate(tx, migrations.slice(0, version));
 
+    const keys = await setKeysAside(tx);
     const filled = new Set<string>();
     for await (const { table, rows } of batchesOf(path)) {
       onProgress?.(table);
@@ -63,6 +88,7 @@ export async function restore(
         insert into ${name} overriding system value
         select * from json_populate_recordset(null::${name}, ${rows}::text::json)`);
     }
+    for (const key of keys) await tx.execute(sql.raw(key));
     await continueSequences(tx, filled);
     await migrate(tx, migrations);
   });

@@ -9,12 +9,12 @@ import { only } from '../db/rows';
 import { found, tooFrequent, unavailable } from '../errors';
 import type { Runtime } from '../runtime';
 import { getReceipt } from './coverage';
+import { EXTENSIONS } from './files/extensions';
 import { inspectFile } from './files/inspect';
 import { loadOwnCharges, saveReceipt } from './save-receipt';
 import { readUpload } from './upload-form';
 import { WorkerProcess } from './worker/worker-process';
 
-const EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png', 'application/pdf': 'pdf' };
 const UPLOADS_AT_ONCE = 12;
 
 /** Each upload is held in memory until it is answered, so one user may have only so many under way. */
