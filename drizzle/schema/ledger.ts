@@ -1,9 +1,8 @@
 import { bigint, boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { MODES } from '../../shared/domain/business';
-import type { Month } from '../../shared/domain/calendar';
 import type { ChargeEventDetail } from '../../shared/domain/charge-event';
 import { CHARGE_LINE_KINDS, type ChargeStatus } from '../../shared/domain/charge-state';
-import type { FeeOutcome } from '../../shared/domain/draft';
+import type { FeeOutcomes } from '../../shared/domain/draft';
 import { businessRef } from './accounts';
 import { chargeRef } from './charges';
 import { day, instant, primaryId } from './columns';
@@ -85,7 +84,7 @@ export const feeLedgers = pgTable('fee_ledgers', {
   enrollmentId: uuid()
     .primaryKey()
     .references(() => enrollments.id, { onDelete: 'cascade' }),
-  outcomes: jsonb().$type<Partial<Record<Month, FeeOutcome | null>>>().notNull(),
+  outcomes: jsonb().$type<FeeOutcomes>().notNull(),
 });
 
 export type ChargeLine = typeof chargeLines.$inferSelect;

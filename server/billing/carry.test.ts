@@ -269,6 +269,31 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
     expect(await linesIn(client, '2027-01')).toEqual([18_000, 18_000]);
   });
 
+  test('sessions settled as missed are cancelled and leave the preview', async () => {
+    const { client, sessions } = await enrollPerSession(pro);
+    server.setTime('2027-01-06T12:00:00Z');
+    const [{ id }] = sessions;
+    expect(await pro.api.charges.settleSessions.mutate({ ids: [id], missed: true })).toMatchObject({
+      missedCount: 1,
+    });
+    expect(await pro.api.appointments.get.query({ id })).toMatchObject({
+      status: 'cancelled',
+      cancelledBy: 'pro',
+    });
+    expect((await pro.api.charges.preview.query({ month: '2027-01' })).unconfirmed).toEqual([]);
+    expect(await linesIn(client, '2027-01')).toEqual([]);
+  });
+
+  test('one client’s debt from before the app adds no fee to another, and no month to bill', async () => {
+    await enroll(pro);
+    await billMonth(pro, '2027-01');
+    server.setTime('2027-02-02T12:00:00Z');
+    const { client } = await enroll(pro, { name: 'Bia', startDate: '2026-11-01' });
+    await issueCharge(pro, { name: 'Caio', month: '2026-09' });
+    expect(await linesIn(client, '2027-02')).toEqual([30_000]);
+    expect((await pro.api.charges.preview.query({ month: '2027-02' })).neverBilledMonths).toEqual([]);
+  });
+
   test('a session with no enrollment is offered unticked at the service’s price', async () => {
     const { client } = await enroll(pro);
     const extra = await pro.api.appointments.create.mutate({

@@ -1,9 +1,10 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, isNull } from 'drizzle-orm';
 import { chargeEvents, charges, receiptCharges, type Charge, type UndoPoint } from '@/drizzle/schema';
 import type { ChargeEventDetail } from '@shared/domain/charge-event';
 import type { ReceiptDecision } from '@shared/domain/charge-state';
 import type { BusinessWrite } from '../business-write';
 import { insertMany, isAnyOf } from '../db/rows';
+import { updateMany } from '../db/update-many';
 import { announceChange } from '../messages/announce';
 import { withdrawReminders } from '../messages/withdraw';
 import { loadCharges, type LoadedCharge } from './charge-view';
@@ -34,6 +35,7 @@ export function recordEvents({ tx, actor, now }: BusinessWrite, events: NewEvent
 
 export interface ChargeChange {
   charge: LoadedCharge;
+  /** The changes of one call must all set the same fields. */
   set: Partial<Omit<Charge, 'id' | 'businessId' | 'clientId' | 'month' | 'version'>>;
   events: ChargeEventDetail[];
   /** The id of the command, when it may be undone. */
@@ -46,20 +48,21 @@ export interface ChargeChange {
  */
 export async function changeCharges(write: BusinessWrite, changes: ChargeChange[]): Promise<LoadedCharge[]> {
   const { tx, business } = write;
-  const events: NewEvent[] = [];
-  for (const { charge, set, events: details, undoableAs } of changes) {
-    const next = { id: charge.id, version: charge.version + 1 };
-    await tx
-      .update(charges)
-      .set({ ...set, version: next.version })
-      .where(eq(charges.id, charge.id));
-
-    const { status, rejectReason, pendingReceipt } = charge;
-    const point = { status, rejectReason, receiptId: pendingReceipt?.id ?? null };
-    const undoable = undoableAs ? { commandId: undoableAs, point } : undefined;
-    events.push(...details.map((detail) => ({ charge: next, detail, undoable })));
-  }
-  await recordEvents(write, events);
+  const nextOf = ({ id, version }: LoadedCharge) => ({ id, version: version + 1 });
+  await updateMany(
+    tx,
+    charges,
+    changes.map(({ charge, set }) => ({ ...set, ...nextOf(charge) })),
+  );
+  await recordEvents(
+    write,
+    changes.flatMap(({ charge, events, undoableAs }) => {
+      const { status, rejectReason, pendingReceipt } = charge;
+      const point = { status, rejectReason, receiptId: pendingReceipt?.id ?? null };
+      const undoable = undoableAs ? { commandId: undoableAs, point } : undefined;
+      return events.map((detail) => ({ charge: nextOf(charge), detail, undoable }));
+    }),
+  );
 
   const ids = changes.map(({ charge }) => charge.id);
   await withdrawReminders(write, ids);

@@ -7,11 +7,13 @@ import { chargeDetail, listCurrentDetails } from './charge-detail';
 import { loadAsSeen, loadOneAsSeen } from './charge-guards';
 import { chargeView, type ChargeView, type LoadedCharge } from './charge-view';
 import { listMine, listMinePaid, listStatement } from './client-charges';
-import { recordPayments, rejectReceipts, revertPayment, undoDecision } from './decisions';
+import { recordPayments, rejectReceipts } from './decisions';
 import { issueByHand, waiveInDraft } from './issue';
 import { listMonth } from './month-list';
 import { countAttention, listDebtors, setupProgress, twelveMonths } from './overviews';
-import { previewClient, previewMonth, settleSessions } from './preview';
+import { previewClient, previewMonth } from './preview';
+import { revertPayment, undoDecision } from './reversals';
+import { settleSessions } from './settle-sessions';
 
 const asList = (changed: LoadedCharge[]): { charges: ChargeView[] } => ({ charges: changed.map(chargeView) });
 
@@ -40,7 +42,7 @@ export const chargesRouter = router({
     .mutation(({ ctx, input }) => ctx.write(input.commandId, (write) => waiveInDraft(write, input))),
   settleSessions: ownerProcedure
     .input(inputs.sessionsSettle)
-    .mutation(({ ctx, input }) => ctx.write(input.commandId, (write) => settleSessions(write, input.ids))),
+    .mutation(({ ctx, input }) => ctx.write(input.commandId, (write) => settleSessions(write, input))),
 
   create: ownerProcedure
     .input(inputs.chargeCreate)

@@ -1,16 +1,14 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
-import { chargeEvents, charges, payments, receiptCharges, type Payment } from '@/drizzle/schema';
+import { payments } from '@/drizzle/schema';
 import type { Day } from '@shared/domain/calendar';
-import { balanceOf, statusAfterPayment, statusAfterRevert } from '@shared/domain/charge-state';
+import { balanceOf, statusAfterPayment } from '@shared/domain/charge-state';
 import { formatMoney } from '@shared/domain/money';
 import { dayIn } from '@shared/domain/zone';
 import { t } from '@shared/i18n';
 import type { BusinessWrite } from '../business-write';
-import { insertMany, only } from '../db/rows';
-import { badInput, conflict, notFound } from '../errors';
+import { insertMany } from '../db/rows';
+import { badInput, conflict } from '../errors';
 import { changeCharges, decideReceipts, type ChargeChange } from './change-charges';
-import { assertClientRemains } from './charge-guards';
-import { loadCharges, type LoadedCharge } from './charge-view';
+import type { LoadedCharge } from './charge-view';
 import { tellClients } from './tell-clients';
 
 /** A wait that reaches back to before the charge existed comes from a clock that jumped, and is ignored. */
@@ -113,75 +111,5 @@ export async function rejectReceipts(
     })),
   );
   await tellClients(write, changed, () => 'rejected');
-  return changed;
-}
-
-async function latestPayment({ tx }: BusinessWrite, chargeId: string): Promise<Payment> {
-  return only(
-    await tx
-      .select()
-      .from(payments)
-      .where(and(eq(payments.chargeId, chargeId), isNull(payments.revertedAt)))
-      .orderBy(desc(payments.chargeVersion))
-      .limit(1),
-  );
-}
-
-async function takeBackLatestPayment(write: BusinessWrite, chargeId: string): Promise<number> {
-  const payment = await latestPayment(write, chargeId);
-  await write.tx.update(payments).set({ revertedAt: write.now }).where(eq(payments.id, payment.id));
-  return payment.amountCents;
-}
-
-export async function revertPayment(write: BusinessWrite, charge: LoadedCharge): Promise<LoadedCharge> {
-  assertClientRemains(charge);
-  const amountCents = await takeBackLatestPayment(write, charge.id);
-  const changed = await changeCharges(write, [
-    {
-      charge,
-      set: {
-        status: statusAfterRevert(charge),
-        paidCents: charge.paidCents - amountCents,
-        paidAt: null,
-        rejectReason: null,
-      },
-      events: [{ kind: 'reverted', amountCents }],
-    },
-  ]);
-  await tellClients(write, changed, () => 'changed');
-  return only(changed);
-}
-
-/** Puts charges back as they were before a payment or rejection, provided nothing has happened since. */
-export async function undoDecision(write: BusinessWrite, commandId: string): Promise<LoadedCharge[]> {
-  const { tx, business } = write;
-  const decided = await tx
-    .select({ event: chargeEvents })
-    .from(chargeEvents)
-    .innerJoin(charges, eq(charges.id, chargeEvents.chargeId))
-    .where(and(eq(chargeEvents.commandId, commandId), eq(charges.businessId, business.id)));
-  if (decided.length === 0) throw notFound();
-
-  const eventOf = new Map(decided.map(({ event }) => [event.chargeId, event]));
-  const changes: ChargeChange[] = [];
-  for (const charge of await loadCharges(tx, business.id, [...eventOf.keys()])) {
-    const event = eventOf.get(charge.id);
-    if (!event?.undo || event.chargeVersion !== charge.version) {
-      throw conflict(t('charges.error.tooLateToUndo'), 'chargeChanged');
-    }
-    assertClientRemains(charge);
-    const { status, rejectReason, receiptId } = event.undo;
-    const takenBack = event.detail.kind === 'paid' ? await takeBackLatestPayment(write, charge.id) : 0;
-    if (receiptId) {
-      await tx
-        .update(receiptCharges)
-        .set({ decision: null })
-        .where(and(eq(receiptCharges.receiptId, receiptId), eq(receiptCharges.chargeId, charge.id)));
-    }
-    const set = { status, rejectReason, paidCents: charge.paidCents - takenBack, paidAt: null };
-    changes.push({ charge, set, events: [{ kind: 'undone' }] });
-  }
-  const changed = await changeCharges(write, changes);
-  await tellClients(write, changed, ({ status }) => (status === 'underReview' ? 'backInReview' : 'changed'));
   return changed;
 }

@@ -131,6 +131,11 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
       proRataCents: 20_001,
       reasons: ['newClient', 'partMonth'],
     });
+    const [{ id }] = await billMonth(pro, '2027-02', [{ clientId: client.id, amountCents: 20_001 }]);
+    expect((await pro.api.charges.get.query({ id })).lines[1]).toMatchObject({
+      description: 'Ajuste · proporcional',
+      amountCents: -20_000,
+    });
   });
 
   test('drafts that need a look come first', async () => {
@@ -162,6 +167,16 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
       body: { reason: 'previewChanged' },
     });
     expect((await monthOf('2027-01')).items).toEqual([]);
+  });
+
+  test('a client deleted since the preview asks for a new preview', async () => {
+    await enroll(pro);
+    const { client } = await enroll(pro, { name: 'Bia' });
+    const { drafts, fingerprint } = await pro.api.charges.preview.query({ month: '2027-01' });
+    await pro.api.clients.delete.mutate({ id: client.id });
+    expect((await pro.bulk({ month: '2027-01', drafts, fingerprint })).body).toMatchObject({
+      reason: 'previewChanged',
+    });
   });
 
   test('bad drafts are refused and issue nothing', async () => {

@@ -5,14 +5,14 @@ import { billingMonths, chargeLines, charges } from '@/drizzle/schema';
 import type { Day, Month } from '@shared/domain/calendar';
 import { formatMonth } from '@shared/domain/date-format';
 import type { Draft } from '@shared/domain/draft';
-import type { DraftLine } from '@shared/domain/draft-lines';
+import { proRataOf, type DraftLine } from '@shared/domain/draft-lines';
 import { formatMoney, MAX_AMOUNT_CENTS, sumCents } from '@shared/domain/money';
 import { t } from '@shared/i18n';
 import type { bulkIssue, chargeCreate, DraftChoice, draftWaive } from '@shared/schemas/charges';
 import type { BusinessWrite } from '../business-write';
 import { getClient } from '../clients/lookup';
 import { insertMany, only } from '../db/rows';
-import { badInput, conflict, found, type Refusal } from '../errors';
+import { badInput, conflict, notFound, type Refusal } from '../errors';
 import { recordEvents } from './change-charges';
 import { loadCharges, type LoadedCharge } from './charge-view';
 import { fingerprintOf, loadDrafts } from './load-drafts';
@@ -26,7 +26,7 @@ interface Order {
   amountCents: number;
   dueDate: Day;
   lines: DraftLine[];
-  adjustmentName: string;
+  adjustmentName: string | undefined;
 }
 
 const previewChanged = (): Refusal => conflict(t('charges.error.previewChanged'), 'previewChanged');
@@ -51,21 +51,30 @@ function toOrder(draft: Draft, choice: DraftChoice & { description?: string }): 
     amountCents,
     dueDate: choice.dueDate ?? draft.dueDate,
     lines,
-    adjustmentName: choice.description ?? t('charges.line.adjustment'),
+    adjustmentName: choice.description,
   };
 }
 
+/** The line that makes the others add up to the amount, unless they already do. */
+function adjustmentOf({ amountCents, lines, adjustmentName }: Order, month: Month) {
+  const difference = amountCents - sumCents(lines, (line) => line.amountCents);
+  if (difference === 0) return [];
+  const wording = amountCents === proRataOf(lines) ? 'proRata' : 'adjustment';
+  const description = adjustmentName ?? t(`charges.line.${wording}`);
+  return [
+    {
+      kind: 'adjustment' as const,
+      description,
+      amountCents: difference,
+      month,
+      enrollmentId: null,
+      appointmentId: null,
+    },
+  ];
+}
+
 function lineRows(order: Order, month: Month): (typeof chargeLines.$inferInsert)[] {
-  const difference = order.amountCents - sumCents(order.lines, (line) => line.amountCents);
-  const adjustment = {
-    kind: 'adjustment' as const,
-    description: order.adjustmentName,
-    amountCents: difference,
-    month,
-    enrollmentId: null,
-    appointmentId: null,
-  };
-  return [...order.lines, ...(difference === 0 ? [] : [adjustment])].map((line, position) => ({
+  return [...order.lines, ...adjustmentOf(order, month)].map((line, position) => ({
     chargeId: order.id,
     position,
     kind: line.kind,
@@ -140,15 +149,21 @@ export async function issueMonth(
   const { drafts, billedClientIds } = await loadDrafts(tx, { business, month, today });
   const draftOf = new Map(drafts.map((draft) => [draft.clientId, draft]));
   const choices: DraftChoice[] = input.drafts ?? drafts.map(({ clientId }) => ({ clientId }));
+  const changed = input.fingerprint && input.fingerprint !== fingerprintOf(drafts);
   const orders = choices
     .filter(({ clientId }) => !billedClientIds.has(clientId))
-    .map((choice) => toOrder(found(draftOf.get(choice.clientId)), choice))
+    .map((choice) => {
+      const draft = draftOf.get(choice.clientId);
+      // The client may have been deleted since the preview.
+      if (!draft) throw changed ? previewChanged() : notFound();
+      return toOrder(draft, choice);
+    })
     .filter((order) => order.amountCents > 0);
 
   if (orders.length === 0 && billedClientIds.size > 0 && !drafts.some((draft) => draft.amountCents > 0)) {
     throw conflict(t('charges.error.allBilled', { month: formatMonth(month) }), 'allBilled');
   }
-  if (input.fingerprint && input.fingerprint !== fingerprintOf(drafts)) throw previewChanged();
+  if (changed) throw previewChanged();
   if (orders.length === 0) {
     throw conflict(t('charges.error.nothingToIssue', { month: formatMonth(month) }), 'nothingToIssue');
   }

@@ -13,7 +13,16 @@ import {
   type Business,
 } from '@/drizzle/schema';
 import type { Day, Month } from '@shared/domain/calendar';
-import { draftBuilder, type BillingPeriod, type ClientAccount, type Draft } from '@shared/domain/draft';
+import {
+  billingPeriod,
+  buildDraft,
+  earlierOpenMonths,
+  neverBilledMonths,
+  openFeeMonths,
+  type BillingPeriod,
+  type ClientAccount,
+  type Draft,
+} from '@shared/domain/draft';
 import { dayIn, monthIn, monthSpan } from '@shared/domain/zone';
 import { groupBy, isAnyOf } from '../db/rows';
 import type { Database } from '../db/store';
@@ -34,19 +43,8 @@ export interface MonthDrafts {
 }
 
 async function loadPeriod(db: Database, { business, month, today }: Scope): Promise<BillingPeriod> {
-  const billed = await db
-    .select()
-    .from(billingMonths)
-    .where(eq(billingMonths.businessId, business.id))
-    .orderBy(billingMonths.month);
-  const opened = monthIn(business.createdAt, business.timeZone);
-  const firstBilled = billed[0]?.month ?? opened;
-  return {
-    month,
-    today,
-    bulkMonths: new Set(billed.filter((row) => row.bulkIssued).map((row) => row.month)),
-    firstMonth: firstBilled < opened ? firstBilled : opened,
-  };
+  const billed = await db.select().from(billingMonths).where(eq(billingMonths.businessId, business.id));
+  return billingPeriod({ month, today, openedMonth: monthIn(business.createdAt, business.timeZone) }, billed);
 }
 
 function loadClients(db: Database, { business, month, clientId }: Scope) {
@@ -77,7 +75,7 @@ function loadClients(db: Database, { business, month, clientId }: Scope) {
     .orderBy(clients.foldedName, clients.id);
 }
 
-async function loadEnrollments(db: Database, { business, clientId }: Scope) {
+async function loadEnrollments(db: Database, { business, clientId }: Scope, period: BillingPeriod) {
   const rows = await db
     .select({
       id: enrollments.id,
@@ -98,7 +96,7 @@ async function loadEnrollments(db: Database, { business, clientId }: Scope) {
     .orderBy(enrollments.createdAt, enrollments.id);
   return rows.map((row) => ({
     ...row,
-    outcomes: row.outcomes ?? {},
+    openMonths: openFeeMonths(period, row, row.outcomes ?? {}),
     enteredMonth: monthIn(row.createdAt, business.timeZone),
   }));
 }
@@ -133,23 +131,16 @@ async function loadSessions(db: Database, { business, month, clientId }: Scope) 
 }
 
 /** Notes, on each account, the charges that it has in the months where something of its own is unsettled. */
-async function noteCharges(
-  db: Database,
-  accounts: ClientAccount[],
-  openMonths: (account: ClientAccount) => Month[],
-) {
-  const months = new Map(accounts.map((account) => [account, openMonths(account)]));
+async function noteCharges(db: Database, period: BillingPeriod, accounts: ClientAccount[]): Promise<void> {
+  const months = accounts.map((account) => earlierOpenMonths(period, account));
   const open = new Map(
-    accounts.filter((account) => months.get(account)?.length).map((account) => [account.id, account]),
+    accounts.filter((_, index) => months[index]?.length).map((account) => [account.id, account]),
   );
   const rows = await db
     .select({ clientId: charges.clientId, month: charges.month, voidedAt: charges.voidedAt })
     .from(charges)
     .where(
-      and(
-        isAnyOf(charges.clientId, [...open.keys()]),
-        isAnyOf(charges.month, [...new Set([...months.values()].flat())]),
-      ),
+      and(isAnyOf(charges.clientId, [...open.keys()]), isAnyOf(charges.month, [...new Set(months.flat())])),
     );
   for (const { clientId, month, voidedAt } of rows) {
     const charged = open.get(clientId)?.charged;
@@ -159,9 +150,9 @@ async function noteCharges(
 
 /** Five queries however many clients there are, none of which reads settled sessions or old lines. */
 export async function loadDrafts(db: Database, scope: Scope): Promise<MonthDrafts> {
-  const builder = draftBuilder(await loadPeriod(db, scope));
+  const period = await loadPeriod(db, scope);
   const people = await loadClients(db, scope);
-  const enrollmentsOf = groupBy(await loadEnrollments(db, scope), (row) => row.clientId);
+  const enrollmentsOf = groupBy(await loadEnrollments(db, scope, period), (row) => row.clientId);
   const sessionsOf = groupBy(await loadSessions(db, scope), (row) => row.clientId);
 
   const accounts = people.map((client): ClientAccount => ({
@@ -173,15 +164,17 @@ export async function loadDrafts(db: Database, scope: Scope): Promise<MonthDraft
     sessions: sessionsOf.get(client.id) ?? [],
     charged: {},
   }));
-  await noteCharges(db, accounts, builder.openMonths);
+  await noteCharges(db, period, accounts);
 
   const billedClientIds = new Set(
     people.filter((client) => client.latestMonth === scope.month).map(({ id }) => id),
   );
   return {
-    drafts: accounts.filter((account) => !billedClientIds.has(account.id)).map(builder.draft),
+    drafts: accounts
+      .filter((account) => !billedClientIds.has(account.id))
+      .map((account) => buildDraft(period, account)),
     billedClientIds,
-    neverBilledMonths: [...new Set(accounts.flatMap((account) => builder.neverBilledMonths(account)))].sort(),
+    neverBilledMonths: [...new Set(accounts.flatMap((account) => neverBilledMonths(period, account)))].sort(),
   };
 }
 

@@ -4,11 +4,7 @@ import { monthOf, type Month } from '@shared/domain/calendar';
 import { LIMITS } from '@shared/domain/limits';
 import { dayIn, monthSpan } from '@shared/domain/zone';
 import type { Owner } from '../accounts/ownership';
-import type { BusinessWrite } from '../business-write';
 import { getClient } from '../clients/lookup';
-import { isAnyOf } from '../db/rows';
-import { notFound } from '../errors';
-import { announceChange } from '../messages/announce';
 import { fingerprintOf, loadDrafts } from './load-drafts';
 
 /** Past per-session appointments that nobody confirmed, latest first. They are in no draft until they are. */
@@ -77,29 +73,4 @@ export async function previewClient({ db, business, now }: Owner, clientId: stri
     today: dayIn(now, business.timeZone),
   });
   return { draft: drafts[0] ?? null, fingerprint: fingerprintOf(drafts) };
-}
-
-/** Marks sessions done. One that was cancelled since the preview stays cancelled. */
-export async function settleSessions(
-  { tx, business }: BusinessWrite,
-  ids: string[],
-): Promise<{ doneCount: number }> {
-  const own = and(eq(appointments.businessId, business.id), isAnyOf(appointments.id, ids));
-  const sessions = await tx
-    .select({ userId: clients.linkedUserId })
-    .from(appointments)
-    .innerJoin(clients, eq(clients.id, appointments.clientId))
-    .where(own);
-  if (sessions.length < ids.length) throw notFound();
-
-  const done = await tx
-    .update(appointments)
-    .set({ status: 'done' })
-    .where(and(own, isUnconfirmed(appointments)))
-    .returning({ id: appointments.id });
-  await announceChange(
-    tx,
-    sessions.map((session) => session.userId),
-  );
-  return { doneCount: done.length };
 }

@@ -5,6 +5,7 @@ import { isPaused } from '@shared/domain/reminder-dates';
 import { reminderBody, reminderTitle } from '@shared/domain/reminder-text';
 import type { BusinessWrite } from '../business-write';
 import { groupBy, insertMany, isAnyOf } from '../db/rows';
+import { updateMany } from '../db/update-many';
 import { announceChange } from './announce';
 
 /** Every charge in the undelivered reminders that mention one of these. */
@@ -52,13 +53,13 @@ export async function withdrawReminders(write: BusinessWrite, chargeIds: readonl
   if (rows.length === 0) return;
 
   const emptied: string[] = [];
-  const restated: { id: string; title: string; body: string; charge_ids: string[] }[] = [];
+  const restated: { id: string; title: string; body: string; chargeIds: string[] }[] = [];
   for (const [id, covered] of groupBy(rows, (row) => row.message.id)) {
     const owed = covered.filter((row) => row.stands).map((row) => row.charge);
     if (owed.length === 0) emptied.push(id);
     else {
       const text = { title: reminderTitle(business.name), body: reminderBody(owed, today) };
-      restated.push({ id, ...text, charge_ids: owed.map((charge) => charge.id) });
+      restated.push({ id, ...text, chargeIds: owed.map((charge) => charge.id) });
     }
   }
 
@@ -69,11 +70,7 @@ export async function withdrawReminders(write: BusinessWrite, chargeIds: readonl
     sql`on conflict (charge_id, day) do update set withdrawn_at = excluded.withdrawn_at`,
   );
   await tx.delete(messages).where(isAnyOf(messages.id, emptied));
-  await tx.execute(sql`
-    update ${messages} set title = given.title, body = given.body, charge_ids = given.charge_ids
-    from json_to_recordset(${JSON.stringify(restated)}::text::json)
-      as given(id uuid, title text, body text, charge_ids uuid[])
-    where ${messages.id} = given.id`);
+  await updateMany(tx, messages, restated);
   await announceChange(
     tx,
     rows.map((row) => row.message.userId),

@@ -1,5 +1,5 @@
-import { and, countDistinct, eq, inArray, isNull } from 'drizzle-orm';
-import { charges, isUnpaid, receiptCharges, receipts } from '@/drizzle/schema';
+import { and, inArray } from 'drizzle-orm';
+import { receipts } from '@/drizzle/schema';
 import { sumCents } from '@shared/domain/money';
 import { receiptHints, type ReceiptHints } from '@shared/domain/receipt-hints';
 import type { ReceiptReading } from '@shared/domain/receipt-reading';
@@ -7,10 +7,10 @@ import type { Owner } from '../accounts/ownership';
 import { chargeView, loadCharges, type ChargeView } from '../billing/charge-view';
 import { pager, type Page } from '../db/paging';
 import { groupBy, only } from '../db/rows';
-import type { Database } from '../db/store';
 import { loadCoverage } from './coverage';
 import { findEarlierUses } from './earlier-uses';
 import { receiptView, type ReceiptView } from './receipt-view';
+import { countWaiting, waitingIds } from './waiting';
 
 export interface ReviewItem extends ReceiptView {
   reading: ReceiptReading | null;
@@ -26,26 +26,6 @@ interface QueueRequest {
   limit?: number;
   /** Only the receipt that waits on this charge. */
   chargeId?: string;
-}
-
-/** Starts from the unpaid charges, so that its cost does not grow with the business's history. */
-function waitingIds(db: Database, businessId: string, chargeId?: string) {
-  return db
-    .select({ id: receiptCharges.receiptId })
-    .from(charges)
-    .innerJoin(receiptCharges, and(eq(receiptCharges.chargeId, charges.id), isNull(receiptCharges.decision)))
-    .where(
-      and(
-        eq(charges.businessId, businessId),
-        isUnpaid(charges),
-        chargeId ? eq(charges.id, chargeId) : undefined,
-      ),
-    );
-}
-
-async function countWaiting(db: Database, businessId: string): Promise<number> {
-  const waiting = waitingIds(db, businessId).as('waiting');
-  return only(await db.select({ total: countDistinct(waiting.id) }).from(waiting)).total;
 }
 
 async function readQueue({ db, business, user }: Owner, request: QueueRequest): Promise<Page<ReviewItem>> {
@@ -96,7 +76,7 @@ export function reviewQueue(
       if (request.chargeId) await loadCharges(db, owner.business.id, [request.chargeId]);
       return {
         ...(await readQueue({ ...owner, db }, request)),
-        total: await countWaiting(db, owner.business.id),
+        total: only(await countWaiting(db, owner.business.id)).total,
       };
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },

@@ -2,7 +2,7 @@ import { t } from '../i18n';
 import { daysBetween, daysInMonth, firstDayOf, lastDayOf, monthOf, type Day, type Month } from './calendar';
 import { formatDayNear, formatMonthNear } from './date-format';
 import { coversMonth, termsIn, type EnrollmentDates, type TermsHistory } from './enrollment';
-import { shareOf } from './money';
+import { shareOf, sumCents } from './money';
 
 /** One thing to bill or to credit. */
 export interface DraftLine {
@@ -42,6 +42,7 @@ function partMonthOf(
   month: Month,
   feeCents: number,
 ): DraftLine['partMonth'] {
+  if (monthOf(startDate) !== month && monthOf(endDate ?? '') !== month) return null;
   const from = monthOf(startDate) === month ? startDate : firstDayOf(month);
   const to = endDate && monthOf(endDate) === month ? endDate : lastDayOf(month);
   const days = daysBetween(from, to) + 1;
@@ -70,6 +71,13 @@ export function feeLine(enrollment: BillableEnrollment, month: Month, draftMonth
     appointmentId: null,
     partMonth: partMonthOf(enrollment, month, amountCents),
   };
+}
+
+/** The lines' sum with every part-month fee prorated, or null when there is no such fee. */
+export function proRataOf(lines: readonly DraftLine[]): number | null {
+  return lines.some((line) => line.partMonth)
+    ? sumCents(lines, (line) => line.partMonth?.proRataCents ?? line.amountCents)
+    : null;
 }
 
 /** A session belongs to its own month, or to that of the charge that first billed it if it moved later. */

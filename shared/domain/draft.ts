@@ -3,6 +3,7 @@ import {
   feeIn,
   feeLine,
   monthOfSession,
+  proRataOf,
   sessionLine,
   type BillableEnrollment,
   type BillableSession,
@@ -15,9 +16,12 @@ import { sumCents } from './money';
 /** `skipped` is an unticked fee: still billable in its own month, never carried. */
 export type FeeOutcome = 'billed' | 'waived' | 'skipped';
 
+export type FeeOutcomes = Partial<Record<Month, FeeOutcome | null>>;
+
 export interface LedgeredEnrollment extends BillableEnrollment {
   enteredMonth: Month;
-  outcomes: Partial<Record<Month, FeeOutcome | null>>;
+  /** From `openFeeMonths`. */
+  openMonths: Month[];
 }
 
 /** Everything unsettled about one client. */
@@ -29,7 +33,7 @@ export interface ClientAccount {
   sessions: BillableSession[];
   /** The amount of their latest live charge before the month. */
   previousCents: number | null;
-  /** Need cover only the months that `openMonths` names. */
+  /** Need cover only the months that `earlierOpenMonths` names. */
   charged: Partial<Record<Month, 'live' | 'voided'>>;
 }
 
@@ -38,8 +42,10 @@ export interface BillingPeriod {
   today: Day;
   /** The months for which "Cobrar todos" has issued. */
   bulkMonths: ReadonlySet<Month>;
-  /** The first month that the business could have billed in the app. */
-  firstMonth: Month;
+  /** Since when the business bills in the app. A charge made by hand for an older debt does not move it. */
+  usedSince: Month;
+  /** Oldest first, from `usedSince` or the first month with a charge, up to and not including `month`. */
+  earlierMonths: Month[];
 }
 
 export type DraftReason =
@@ -64,95 +70,117 @@ export interface Draft {
   enrolled: boolean;
 }
 
-function earlierMonths({ firstMonth, month }: BillingPeriod): Month[] {
-  const months: Month[] = [];
-  for (let earlier = firstMonth; earlier < month; earlier = addMonths(earlier, 1)) months.push(earlier);
-  return months;
+export function billingPeriod(
+  { month, today, openedMonth }: { month: Month; today: Day; openedMonth: Month },
+  billed: readonly { month: Month; bulkIssued: boolean }[],
+): BillingPeriod {
+  const earliest = (rows: typeof billed): Month =>
+    rows.reduce((first, row) => (row.month < first ? row.month : first), openedMonth);
+  const inBulk = billed.filter((row) => row.bulkIssued);
+  const earlierMonths: Month[] = [];
+  for (let past = earliest(billed); past < month; past = addMonths(past, 1)) earlierMonths.push(past);
+  return {
+    month,
+    today,
+    bulkMonths: new Set(inBulk.map((row) => row.month)),
+    usedSince: earliest(inBulk),
+    earlierMonths,
+  };
 }
 
-/** Builds one month's drafts, a client at a time. */
-export function draftBuilder(period: BillingPeriod) {
-  const { month, bulkMonths, firstMonth } = period;
-  const earlier = earlierMonths(period);
+/** The months, up to the period's own, whose fee is still to be billed. */
+export function openFeeMonths(
+  { month, earlierMonths }: BillingPeriod,
+  enrollment: BillableEnrollment,
+  outcomes: FeeOutcomes,
+): Month[] {
+  const unsettled = earlierMonths.filter((past) => !outcomes[past]);
+  if ((outcomes[month] ?? 'skipped') === 'skipped') unsettled.push(month);
+  return unsettled.filter((each) => feeIn(enrollment, each) > 0);
+}
 
-  const missingFeeMonths = (enrollment: LedgeredEnrollment): Month[] =>
-    earlier.filter((past) => !enrollment.outcomes[past] && feeIn(enrollment, past) > 0);
+/** The months before the period's in which the client has something unsettled. */
+export function earlierOpenMonths(
+  { month }: BillingPeriod,
+  { enrollments, sessions }: ClientAccount,
+): Month[] {
+  const months = [...enrollments.flatMap((each) => each.openMonths), ...sessions.map(monthOfSession)];
+  return months.filter((past) => past < month);
+}
 
-  function feeCarries({ charged }: ClientAccount, enrollment: LedgeredEnrollment, past: Month): boolean {
-    if (charged[past] === 'live') return true;
-    // A start date from before the app tells how long they have been a client, not what they owe.
-    const owedSince = monthOf(enrollment.startDate) < firstMonth ? enrollment.enteredMonth : firstMonth;
-    return bulkMonths.has(past) && (past >= owedSince || charged[past] === 'voided');
-  }
+const isOffer = (session: BillableSession): boolean => !session.enrollmentId && session.billedCents === 0;
 
-  function includesSession({ charged }: ClientAccount, session: BillableSession): boolean {
-    const own = monthOfSession(session);
-    const carries = session.billedMonth !== null || bulkMonths.has(own) || charged[own] === 'live';
-    return own === month || (own < month && carries);
-  }
+/** The earlier months that hold something of the client's that will not carry, as nobody billed them. */
+export function neverBilledMonths(period: BillingPeriod, account: ClientAccount): Month[] {
+  const fees = account.enrollments
+    .flatMap((each) => each.openMonths)
+    .filter((past) => past >= period.usedSince);
+  const sessions = account.sessions.filter((session) => !isOffer(session) && !session.billedMonth);
+  return [...fees, ...sessions.map(monthOfSession)].filter(
+    (past) => past < period.month && !period.bulkMonths.has(past) && account.charged[past] !== 'live',
+  );
+}
 
-  const isOffer = (session: BillableSession): boolean => !session.enrollmentId && session.billedCents === 0;
+function includesFee(
+  { month, bulkMonths, usedSince }: BillingPeriod,
+  { charged }: ClientAccount,
+  enrollment: LedgeredEnrollment,
+  own: Month,
+): boolean {
+  if (own === month || charged[own] === 'live') return true;
+  // A start date from before the app tells how long they have been a client, not what they owe.
+  const owedSince = monthOf(enrollment.startDate) < usedSince ? enrollment.enteredMonth : usedSince;
+  return bulkMonths.has(own) && (own >= owedSince || charged[own] === 'voided');
+}
 
-  function feeLines(account: ClientAccount): DraftLine[] {
-    return account.enrollments.flatMap((enrollment) => {
-      const months = missingFeeMonths(enrollment).filter((past) => feeCarries(account, enrollment, past));
-      const unsettled = (enrollment.outcomes[month] ?? 'skipped') === 'skipped';
-      if (unsettled && feeIn(enrollment, month) > 0) months.push(month);
-      return months.map((feeMonth) => feeLine(enrollment, feeMonth, month));
-    });
-  }
+function includesSession(
+  { month, bulkMonths }: BillingPeriod,
+  { charged }: ClientAccount,
+  session: BillableSession,
+): boolean {
+  const own = monthOfSession(session);
+  const carries = session.billedMonth !== null || bulkMonths.has(own) || charged[own] === 'live';
+  return own === month || (own < month && carries);
+}
 
-  function reasonsFor(draft: Omit<Draft, 'reasons'>): DraftReason[] {
-    const { amountCents, previousCents, lines } = draft;
-    const applies: Record<DraftReason, boolean> = {
-      zero: amountCents <= 0,
-      newClient: previousCents === null,
-      partMonth: draft.proRataCents !== null,
-      carried: lines.some((line) => line.month < month && line.amountCents > 0),
-      credit: lines.some((line) => line.amountCents < 0),
-      offers: draft.offers.length > 0,
-      amountChanged: previousCents !== null && amountCents > 0 && previousCents !== amountCents,
-    };
-    return (Object.keys(applies) as DraftReason[]).filter((reason) => applies[reason]);
-  }
-
-  return {
-    /** The earlier months in which the client has something unsettled. */
-    openMonths(account: ClientAccount): Month[] {
-      const sessionMonths = account.sessions.map(monthOfSession).filter((own) => own < month);
-      return [...account.enrollments.flatMap(missingFeeMonths), ...sessionMonths];
-    },
-
-    /** The earlier months that hold something of the client's that will not carry, as nobody billed them. */
-    neverBilledMonths(account: ClientAccount): Month[] {
-      const sessions = account.sessions.filter((session) => !isOffer(session) && !session.billedMonth);
-      return this.openMonths({ ...account, sessions }).filter(
-        (past) => !bulkMonths.has(past) && account.charged[past] !== 'live',
-      );
-    },
-
-    draft(account: ClientAccount): Draft {
-      const sessions = account.sessions.filter((session) => includesSession(account, session));
-      const toLine = (session: BillableSession): DraftLine => sessionLine(session, month);
-      const lines = [...feeLines(account), ...sessions.filter((session) => !isOffer(session)).map(toLine)];
-      const current = account.enrollments.filter((enrollment) => coversMonth(enrollment, month));
-      const { dueDate, moved } = defaultDueDate(month, account.dueDay, period.today);
-      const draft = {
-        clientId: account.id,
-        clientName: account.name,
-        amountCents: sumCents(lines, (line) => line.amountCents),
-        dueDate,
-        dueDateMoved: moved,
-        lines,
-        offers: sessions.filter(isOffer).map(toLine),
-        previousCents: account.previousCents,
-        proRataCents: lines.some((line) => line.partMonth)
-          ? sumCents(lines, (line) => line.partMonth?.proRataCents ?? line.amountCents)
-          : null,
-        perSession: current.some(({ terms }) => termsIn(terms, month).billingType === 'perSession'),
-        enrolled: current.length > 0,
-      };
-      return { ...draft, reasons: reasonsFor(draft) };
-    },
+function reasonsFor(month: Month, draft: Omit<Draft, 'reasons'>): DraftReason[] {
+  const { amountCents, previousCents, lines } = draft;
+  const applies: Record<DraftReason, boolean> = {
+    zero: amountCents <= 0,
+    newClient: previousCents === null,
+    partMonth: draft.proRataCents !== null,
+    carried: lines.some((line) => line.month < month && line.amountCents > 0),
+    credit: lines.some((line) => line.amountCents < 0),
+    offers: draft.offers.length > 0,
+    amountChanged: previousCents !== null && amountCents > 0 && previousCents !== amountCents,
   };
+  return (Object.keys(applies) as DraftReason[]).filter((reason) => applies[reason]);
+}
+
+export function buildDraft(period: BillingPeriod, account: ClientAccount): Draft {
+  const { month, today } = period;
+  const fees = account.enrollments.flatMap((enrollment) =>
+    enrollment.openMonths
+      .filter((own) => includesFee(period, account, enrollment, own))
+      .map((own) => feeLine(enrollment, own, month)),
+  );
+  const sessions = account.sessions.filter((session) => includesSession(period, account, session));
+  const toLine = (session: BillableSession): DraftLine => sessionLine(session, month);
+  const lines = [...fees, ...sessions.filter((session) => !isOffer(session)).map(toLine)];
+  const current = account.enrollments.filter((enrollment) => coversMonth(enrollment, month));
+  const { dueDate, moved } = defaultDueDate(month, account.dueDay, today);
+  const draft = {
+    clientId: account.id,
+    clientName: account.name,
+    amountCents: sumCents(lines, (line) => line.amountCents),
+    dueDate,
+    dueDateMoved: moved,
+    lines,
+    offers: sessions.filter(isOffer).map(toLine),
+    previousCents: account.previousCents,
+    proRataCents: proRataOf(lines),
+    perSession: current.some(({ terms }) => termsIn(terms, month).billingType === 'perSession'),
+    enrolled: current.length > 0,
+  };
+  return { ...draft, reasons: reasonsFor(month, draft) };
 }

@@ -52,6 +52,8 @@ export const draftWaive = clientMonth.extend({ ...command, keys: lineKeys.min(1)
 export const sessionsSettle = z.object({
   ...command,
   ids: distinctList(fields.id, LIMITS.batchSize, (id) => id),
+  /** They did not take place, so they are cancelled instead. */
+  missed: z.boolean().optional(),
 });
 
 export const monthList = byMonth.extend({

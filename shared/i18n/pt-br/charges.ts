@@ -5,6 +5,7 @@ export const charges = {
     credit: 'Crédito · {{service}} · {{day}}',
     difference: 'Diferença · {{service}} · {{day}}',
     adjustment: 'Ajuste',
+    proRata: 'Ajuste · proporcional',
   },
   refusal: {
     voided: 'Esta cobrança foi cancelada.',
@@ -43,7 +44,7 @@ export const charges = {
     voided: 'A cobrança de {{subject}} foi cancelada.',
     paid: 'A cobrança de {{subject}} está paga. Agradecemos!',
     partlyPaid: 'Recebemos parte do pagamento de {{subject}}. Agradecemos! O saldo é de {{balance}}.',
-    rejected: 'Não foi possível confirmar o comprovante de {{subject}}. Veja o motivo no app, por favor.',
+    rejected: 'Não foi possível confirmar o comprovante de {{subject}}. Abra a cobrança para ver o motivo.',
   },
   csv: {
     fileName: 'cobrancas-{{period}}.csv',

@@ -1,0 +1,31 @@
+import { and, eq } from 'drizzle-orm';
+import { appointments, clients, isUnconfirmed } from '@/drizzle/schema';
+import type { BusinessWrite } from '../business-write';
+import { isAnyOf } from '../db/rows';
+import { notFound } from '../errors';
+import { announceChange } from '../messages/announce';
+
+/** Marks unconfirmed sessions done, or cancelled if they were missed. One decided since the preview stays so. */
+export async function settleSessions(
+  { tx, business }: BusinessWrite,
+  { ids, missed }: { ids: string[]; missed?: boolean },
+): Promise<{ doneCount: number; missedCount?: number }> {
+  const own = and(eq(appointments.businessId, business.id), isAnyOf(appointments.id, ids));
+  const sessions = await tx
+    .select({ userId: clients.linkedUserId })
+    .from(appointments)
+    .innerJoin(clients, eq(clients.id, appointments.clientId))
+    .where(own);
+  if (sessions.length < ids.length) throw notFound();
+
+  const settled = await tx
+    .update(appointments)
+    .set(missed ? { status: 'cancelled', cancelledBy: 'pro' } : { status: 'done' })
+    .where(and(own, isUnconfirmed(appointments)))
+    .returning({ id: appointments.id });
+  await announceChange(
+    tx,
+    sessions.map((session) => session.userId),
+  );
+  return missed ? { doneCount: 0, missedCount: settled.length } : { doneCount: settled.length };
+}
