@@ -24,3 +24,6 @@ export const SAVE_FOR_OFFLINE = {
   /** The rest after a download, as a multiple of its duration, so a large business or a slow line is spared. */
   restFactor: 20,
 };
+
+/** About three screens of rows, so that a busy day or month opens as fast as a quiet one. */
+export const MAIN_LIST_PAGE = 25;

@@ -53,16 +53,16 @@ export function useMonthCharges({ month, filter = 'all', search = '' }: MonthQue
   return usePaged(own, data, copy !== undefined || restIsWhole);
 }
 
-/** Lets the screen on show finish drawing first. */
-const LOAD_AHEAD_DELAY_MS = 300;
+/** Leaves the frame to the screen on show. */
+const AFTER_DRAWING_MS = 50;
 
 /** Fetches a month's first page once `ready`, so that its totals open without waiting for the network. */
 export function useMonthAhead(month: Month, ready: boolean): void {
   useEffect(() => {
-    if (!ready) return;
+    if (!ready) return undefined;
     const timer = setTimeout(
       () => queryClient.prefetchInfiniteQuery(monthCharges({ month })),
-      LOAD_AHEAD_DELAY_MS,
+      AFTER_DRAWING_MS,
     );
     return () => clearTimeout(timer);
   }, [month, ready]);

@@ -1,11 +1,9 @@
 import { infiniteQueryOptions } from '@tanstack/react-query';
+import { MAIN_LIST_PAGE as limit } from '@/constants/network';
 import type { Day } from '@shared/domain/calendar';
 import { api } from './api';
 import { flushChargeDecisions } from './outbox/flush';
 import type { MonthQuery } from './outbox/month-view';
-
-/** About three screens of rows, so that a busy day or month opens as fast as a quiet one. */
-const limit = 25;
 
 export const AGENDA_KEY = ['appointments', 'list'];
 
