@@ -173,11 +173,8 @@ async function* clientFiles(caller: Caller): AsyncGenerator<ExportedFile> {
 }
 
 /** Everything that is the caller's, as a professional and as a client. Each file is read when its turn comes. */
-export async function* exportedFiles(
-  caller: Caller,
-  business: Business | undefined,
-): AsyncGenerator<ExportedFile> {
-  const { db, user, now } = caller;
+export async function* exportedFiles(caller: Caller): AsyncGenerator<ExportedFile> {
+  const { db, user, ownBusiness, now } = caller;
   yield jsonFile('conta.json', { exportedAt: now, ...user });
   yield {
     name: 'mensagens.json',
@@ -186,6 +183,6 @@ export async function* exportedFiles(
       allowed: ['kind', 'title', 'body', 'chargeIds', 'createdAt'],
     }),
   };
-  if (business) yield* businessFiles(db, business);
+  if (ownBusiness) yield* businessFiles(db, ownBusiness);
   yield* clientFiles(caller);
 }

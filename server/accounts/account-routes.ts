@@ -12,10 +12,9 @@ export function accountRoutes(runtime: Runtime): Router {
   return Router()
     .get('/account/export', async (request, response) => {
       const caller = await authenticate(runtime, request.headers.authorization);
-      const business = caller.ownBusiness ?? undefined;
-      const today = dayIn(caller.now, business?.timeZone ?? DEFAULT_TIME_ZONE);
+      const today = dayIn(caller.now, caller.ownBusiness?.timeZone ?? DEFAULT_TIME_ZONE);
       response.attachment(`mes-certo-${today}.zip`).set('Cache-Control', 'no-store');
-      const zip = makeZip(exportedFiles(caller, business)) as ReadableStream;
+      const zip = makeZip(exportedFiles(caller)) as ReadableStream;
       // A failure midway cuts the connection, so a partial file never passes for a whole one.
       await pipeline(zip, response).catch((error: unknown) =>
         runtime.log.warn({ err: error }, 'Export interrupted'),

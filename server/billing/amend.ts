@@ -1,6 +1,6 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { z } from 'zod';
-import { appointments, chargeLines } from '@/drizzle/schema';
+import { appointments, chargeLines, type ChargeLine } from '@/drizzle/schema';
 import type { ChargeEventDetail } from '@shared/domain/charge-event';
 import { formatMoney, MAX_AMOUNT_CENTS, sumCents } from '@shared/domain/money';
 import { t } from '@shared/i18n';
@@ -26,6 +26,10 @@ async function linesOf({ tx }: BusinessWrite, chargeId: string) {
     // Waiving this line as well would give the client the same money twice.
     creditedElsewhere: line.sessionBilledCents !== null && line.sessionBilledCents < line.amountCents,
   }));
+}
+
+function waiverOf({ description, amountCents }: ChargeLine): ChargeEventDetail {
+  return { kind: 'lineWaived', description, amountCents };
 }
 
 function assertNewAmount(charge: LoadedCharge, amountCents: number): void {
@@ -56,11 +60,7 @@ export async function editCharge(
   assertNewAmount(charge, amountCents);
 
   const set: ChargeChange['set'] = { amountCents, dueDate };
-  const events: ChargeEventDetail[] = waived.map((line) => ({
-    kind: 'lineWaived',
-    description: line.description,
-    amountCents: line.amountCents,
-  }));
+  const events = waived.map(waiverOf);
   if (waived.length > 0) {
     await tx.delete(chargeLines).where(
       isAnyOf(
@@ -118,14 +118,7 @@ export async function voidCharge(
     {
       charge,
       set: { status: 'open', rejectReason: null, voidedAt: now, voidReason: reason },
-      events: [
-        ...waived.map(({ description, amountCents }) => ({
-          kind: 'lineWaived' as const,
-          description,
-          amountCents,
-        })),
-        { kind: 'voided', reason },
-      ],
+      events: [...waived.map(waiverOf), { kind: 'voided', reason }],
     },
   ]);
   await setFeeOutcomes(tx, lines, null);

@@ -269,11 +269,13 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
     expect(await linesIn(client, '2027-01')).toEqual([18_000, 18_000]);
   });
 
-  test('sessions settled as missed are cancelled and leave the preview', async () => {
+  test('past sessions settled as missed are cancelled and leave the preview', async () => {
     const { client, sessions } = await enrollPerSession(pro);
     server.setTime('2027-01-06T12:00:00Z');
     const [{ id }] = sessions;
-    expect(await pro.api.charges.settleSessions.mutate({ ids: [id], missed: true })).toMatchObject({
+    expect(
+      await pro.api.charges.settleSessions.mutate({ ids: [id, sessions[1].id], missed: true }),
+    ).toMatchObject({
       missedCount: 1,
     });
     expect(await pro.api.appointments.get.query({ id })).toMatchObject({

@@ -1,9 +1,8 @@
 import { and, eq, or } from 'drizzle-orm';
-import type { z } from 'zod';
 import { businesses, chargeEvents, charges, clients, isUnpaid, payments } from '@/drizzle/schema';
 import type { Mode } from '@shared/domain/business';
 import { monthIn } from '@shared/domain/zone';
-import type { anyPage } from '@shared/schemas/charges';
+import type { PageRequest } from '@shared/schemas/fields';
 import type { Owner } from '../accounts/ownership';
 import { groupBy, isAnyOf, only } from '../db/rows';
 import { found } from '../errors';
@@ -66,7 +65,7 @@ export async function chargeDetail(caller: Caller, id: string) {
 }
 
 /** The pages of this month's charges and of all unpaid ones, latest first, which the app keeps for offline use. */
-export async function listCurrentDetails(owner: Owner, input: z.output<typeof anyPage>) {
+export async function listCurrentDetails(owner: Owner, input: PageRequest) {
   const { db, business, now } = owner;
   const own = eq(charges.businessId, business.id);
   const current = or(

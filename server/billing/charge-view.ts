@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import { businesses, charges, clients, payments, receiptCharges, receipts } from '@/drizzle/schema';
 import type { Day } from '@shared/domain/calendar';
 import { balanceOf } from '@shared/domain/charge-state';
+import type { PageRequest } from '@shared/schemas/fields';
 import { pager, type Page } from '../db/paging';
 import { isAnyOf } from '../db/rows';
 import type { Database } from '../db/store';
@@ -68,7 +69,7 @@ export async function loadCharges(
 
 export async function pageByMonth(
   db: Database,
-  input: { cursor?: string | null; limit?: number },
+  input: PageRequest,
   where: SQL | undefined,
   order: 'asc' | 'desc',
 ): Promise<Page<LoadedCharge>> {

@@ -1,5 +1,5 @@
 import * as inputs from '@shared/schemas/charges';
-import { byId } from '@shared/schemas/fields';
+import { anyPage, byId } from '@shared/schemas/fields';
 import { only } from '../db/rows';
 import { ownerProcedure, router, userProcedure } from '../trpc';
 import { editCharge, voidCharge } from './amend';
@@ -22,14 +22,14 @@ const coveredBy = <Seen>({ receiptId, charges }: { receiptId: string; charges: S
 
 export const chargesRouter = router({
   get: userProcedure.input(byId).query(({ ctx, input }) => chargeDetail(ctx, input.id)),
-  mine: userProcedure.input(inputs.anyPage).query(({ ctx, input }) => listMine(ctx, input)),
-  minePaid: userProcedure.input(inputs.anyPage).query(({ ctx, input }) => listMinePaid(ctx, input)),
+  mine: userProcedure.input(anyPage).query(({ ctx, input }) => listMine(ctx, input)),
+  minePaid: userProcedure.input(anyPage).query(({ ctx, input }) => listMinePaid(ctx, input)),
   statement: userProcedure.input(inputs.statement).query(({ ctx, input }) => listStatement(ctx, input)),
   attention: userProcedure.query(({ ctx }) => countAttention(ctx)),
 
   month: ownerProcedure.input(inputs.monthList).query(({ ctx, input }) => listMonth(ctx, input)),
-  details: ownerProcedure.input(inputs.anyPage).query(({ ctx, input }) => listCurrentDetails(ctx, input)),
-  debtors: ownerProcedure.input(inputs.anyPage).query(({ ctx, input }) => listDebtors(ctx, input)),
+  details: ownerProcedure.input(anyPage).query(({ ctx, input }) => listCurrentDetails(ctx, input)),
+  debtors: ownerProcedure.input(anyPage).query(({ ctx, input }) => listDebtors(ctx, input)),
   history: ownerProcedure.input(inputs.byMonth).query(({ ctx, input }) => twelveMonths(ctx, input.month)),
   setup: ownerProcedure.query(({ ctx }) => setupProgress(ctx)),
 

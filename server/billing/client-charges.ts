@@ -2,7 +2,8 @@ import { and, eq, or } from 'drizzle-orm';
 import type { z } from 'zod';
 import { businesses, charges, clients, isUnpaid } from '@/drizzle/schema';
 import type { Mode } from '@shared/domain/business';
-import type { anyPage, statement } from '@shared/schemas/charges';
+import type { statement } from '@shared/schemas/charges';
+import type { PageRequest } from '@shared/schemas/fields';
 import { only } from '../db/rows';
 import { found } from '../errors';
 import type { Caller } from '../runtime';
@@ -10,10 +11,8 @@ import { chargeView, isLive, pageByMonth } from './charge-view';
 import { payableViews } from './payable-view';
 import { balanceCents, billedCents, isPaid, totalsColumns } from './totals';
 
-type PageInput = z.output<typeof anyPage>;
-
 /** What the caller owes to all their professionals, oldest first. */
-export async function listMine(caller: Caller, input: PageInput) {
+export async function listMine(caller: Caller, input: PageRequest) {
   const { db, user } = caller;
   const mine = and(eq(clients.linkedUserId, user.id), isUnpaid(charges));
   const { items, nextCursor } = await pageByMonth(db, input, mine, 'asc');
@@ -26,7 +25,7 @@ export async function listMine(caller: Caller, input: PageInput) {
 }
 
 /** What the caller has paid, latest first. */
-export async function listMinePaid(caller: Caller, input: PageInput) {
+export async function listMinePaid(caller: Caller, input: PageRequest) {
   const { items, nextCursor } = await pageByMonth(
     caller.db,
     input,

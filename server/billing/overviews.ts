@@ -1,25 +1,17 @@
 import { and, between, eq, sql } from 'drizzle-orm';
-import type { z } from 'zod';
-import {
-  businesses,
-  charges,
-  clients,
-  enrollments,
-  isUnpaid,
-  receiptCharges,
-  services,
-} from '@/drizzle/schema';
+import { businesses, charges, clients, enrollments, isUnpaid, services } from '@/drizzle/schema';
 import { addMonths, type Day, type Month } from '@shared/domain/calendar';
-import type { anyPage } from '@shared/schemas/charges';
+import type { PageRequest } from '@shared/schemas/fields';
 import type { Owner } from '../accounts/ownership';
 import { pager } from '../db/paging';
 import { only } from '../db/rows';
+import { countWaiting } from '../receipts/waiting';
 import type { Caller } from '../runtime';
 import { isLive } from './charge-view';
-import { balanceCents, billedCents, countOf, isOwed, isUnderReview, totalsColumns } from './totals';
+import { balanceCents, billedCents, countOf, isOwed, totalsColumns } from './totals';
 
 /** "Quem deve": one row a client across all months, oldest debt first. */
-export async function listDebtors({ db, business }: Owner, input: z.output<typeof anyPage>) {
+export async function listDebtors({ db, business }: Owner, input: PageRequest) {
   const unpaid = and(eq(charges.businessId, business.id), isUnpaid(charges));
   const oldestMonth = sql<Month>`min(${charges.month})`;
   const oldestDueDate = sql<Day>`to_char(min(${charges.dueDate}), 'YYYY-MM-DD')`;
@@ -82,29 +74,14 @@ export async function twelveMonths({ db, business }: Owner, lastMonth: Month) {
 }
 
 /** The tab badges: receipts to review as a professional, and charges to pay as a client. */
-export async function countAttention({ db, user }: Caller) {
-  const toPay = db
-    .select({ count: countOf() })
-    .from(charges)
-    .innerJoin(clients, eq(clients.id, charges.clientId))
-    .where(and(eq(clients.linkedUserId, user.id), isUnpaid(charges), isOwed));
+export async function countAttention({ db, user, ownBusiness }: Caller) {
+  const toReview = ownBusiness ? sql`${countWaiting(db, ownBusiness.id)}` : sql`0::int`;
   return only(
     await db
-      .select({
-        toReviewCount: sql`count(distinct ${receiptCharges.receiptId})`.mapWith(Number),
-        owedCount: sql`${toPay}`.mapWith(Number),
-      })
-      .from(businesses)
-      .innerJoin(charges, eq(charges.businessId, businesses.id))
-      .innerJoin(receiptCharges, eq(receiptCharges.chargeId, charges.id))
-      .where(
-        and(
-          eq(businesses.ownerUserId, user.id),
-          isUnpaid(charges),
-          isUnderReview,
-          sql`${receiptCharges.decision} is null`,
-        ),
-      ),
+      .select({ toReviewCount: toReview.mapWith(Number), owedCount: countOf() })
+      .from(charges)
+      .innerJoin(clients, eq(clients.id, charges.clientId))
+      .where(and(eq(clients.linkedUserId, user.id), isUnpaid(charges), isOwed)),
   );
 }
 

@@ -1,13 +1,16 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import { appointments, clients, isUnconfirmed } from '@/drizzle/schema';
 import type { BusinessWrite } from '../business-write';
 import { isAnyOf } from '../db/rows';
 import { notFound } from '../errors';
 import { announceChange } from '../messages/announce';
 
-/** Marks unconfirmed sessions done, or cancelled if they were missed. One decided since the preview stays so. */
+/**
+ * Marks unconfirmed sessions done, or cancelled if they were missed. One decided since the preview stays so,
+ * and one that is still to come cannot have been missed.
+ */
 export async function settleSessions(
-  { tx, business }: BusinessWrite,
+  { tx, business, now }: BusinessWrite,
   { ids, missed }: { ids: string[]; missed?: boolean },
 ): Promise<{ doneCount: number; missedCount?: number }> {
   const own = and(eq(appointments.businessId, business.id), isAnyOf(appointments.id, ids));
@@ -21,7 +24,7 @@ export async function settleSessions(
   const settled = await tx
     .update(appointments)
     .set(missed ? { status: 'cancelled', cancelledBy: 'pro' } : { status: 'done' })
-    .where(and(own, isUnconfirmed(appointments)))
+    .where(and(own, isUnconfirmed(appointments), missed ? lte(appointments.start, now) : undefined))
     .returning({ id: appointments.id });
   await announceChange(
     tx,

@@ -4,6 +4,7 @@ import { parsePhone } from '@shared/domain/phone';
 import { fold } from '@shared/domain/text';
 import type { ClientList } from '@shared/schemas/clients';
 import type { Owner } from '../accounts/ownership';
+import { balanceCents } from '../billing/totals';
 import { pager, type Page } from '../db/paging';
 import { isAnyOf } from '../db/rows';
 import type { Database } from '../db/store';
@@ -56,7 +57,7 @@ export async function balancesOf(
   const rows = await db
     .select({
       clientId: charges.clientId,
-      cents: sql`sum(${charges.amountCents} - ${charges.paidCents})`.mapWith(Number),
+      cents: balanceCents,
     })
     .from(charges)
     .where(and(eq(charges.businessId, businessId), isUnpaid(charges), isAnyOf(charges.clientId, ids)))

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { clients } from '@/drizzle/schema';
 import { LIMITS } from '@shared/domain/limits';
 import * as schemas from '@shared/schemas/clients';
-import { byId } from '@shared/schemas/fields';
+import { byId, commandById } from '@shared/schemas/fields';
 import { ownerProcedure, router, userProcedure } from '../trpc';
 import { clientView, isClientOf, listClients } from './client-list';
 import { deleteClient, deletionImpact } from './delete-client';
@@ -61,7 +61,7 @@ export const clientsRouter = router({
       deletionImpact(ctx.db, await getClient(ctx.db, ctx.business.id, input.id)),
     ),
 
-  delete: ownerProcedure.input(schemas.commandById).mutation(({ ctx, input }) =>
+  delete: ownerProcedure.input(commandById).mutation(({ ctx, input }) =>
     ctx.write(input.commandId, async (write) => {
       await deleteClient(write, await getClient(write.tx, write.business.id, input.id));
       return { id: input.id };

@@ -15,6 +15,7 @@ import {
 } from '@/drizzle/schema';
 import { formatMoney } from '@shared/domain/money';
 import { t } from '@shared/i18n';
+import { sumOf } from '../billing/totals';
 import type { BusinessWrite } from '../business-write';
 import { isAnyOf, only } from '../db/rows';
 import type { Database } from '../db/store';
@@ -35,7 +36,7 @@ export async function deletionImpact(db: Database, { id, businessId }: Client): 
   const unbilled = await db
     .select({
       unbilledSessions: count(),
-      unbilledCents: sql`coalesce(sum(${unbilledCents(appointments)}), 0)`.mapWith(Number),
+      unbilledCents: sumOf(unbilledCents(appointments)),
     })
     .from(appointments)
     .where(

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { appointments, enrollments, services } from '@/drizzle/schema';
-import { commandById, serviceCreate, serviceList, serviceUpdate } from '@shared/schemas/clients';
-import { byId } from '@shared/schemas/fields';
+import { serviceCreate, serviceList, serviceUpdate } from '@shared/schemas/clients';
+import { byId, commandById } from '@shared/schemas/fields';
 import { pager } from '../db/paging';
 import { only } from '../db/rows';
 import type { Database } from '../db/store';

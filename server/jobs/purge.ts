@@ -1,10 +1,11 @@
 import { lt } from 'drizzle-orm';
 import { commands, rateLimits, signInCodes, signIns } from '@/drizzle/schema';
+import { DAY_MS } from '@shared/domain/zone';
 import { SIGN_IN_LIFETIME_MS } from '../accounts/sign-ins';
 import type { Job } from '../runtime';
 
 /** How long a repeat of a command is recognised. A later one still meets the version checks. */
-const COMMAND_MEMORY_MS = 30 * 86_400_000;
+const COMMAND_MEMORY_MS = 30 * DAY_MS;
 
 /** Deletes the bookkeeping that no request can use any more. */
 export const purgeExpired: Job = async ({ store: { db }, clock }) => {

@@ -3,12 +3,12 @@ import { businesses, charges, clients, messages, remindedCharges, reminders } fr
 import type { Day, Month } from '@shared/domain/calendar';
 import { balanceOf } from '@shared/domain/charge-state';
 import { REMINDER_COUNT } from '@shared/domain/reminder-dates';
-import { dayIn } from '@shared/domain/zone';
+import { DAY_MS, dayIn } from '@shared/domain/zone';
+import type { PageRequest } from '@shared/schemas/fields';
 import type { Owner } from '../accounts/ownership';
 import { pager, type Page } from '../db/paging';
 import { only } from '../db/rows';
-import { isNotPaused, isOwed, isTextable } from './reminder-candidates';
-import { DAY_MS } from './reminder-sms';
+import { isNotPaused, isRemindable, isTextable } from './reminder-candidates';
 
 export type FollowUpReason = 'noApp' | 'undelivered' | 'usedUp';
 
@@ -40,14 +40,14 @@ function reasonFor({ now, runtime }: Owner): SQL<FollowUpReason | null> {
 /** Late charges for which automatic reminders can do no more, oldest first. */
 export async function listFollowUps(
   owner: Owner,
-  input: { cursor?: string | null; limit?: number },
+  input: PageRequest,
 ): Promise<Page<FollowUp> & { total: number }> {
   const { db, business, now } = owner;
   const today = dayIn(now, business.timeZone);
   const reason = reasonFor(owner);
   const needsWord = and(
     eq(charges.businessId, business.id),
-    isOwed,
+    isRemindable,
     lt(charges.dueDate, today),
     isNotPaused(today),
     isNotNull(reason),

@@ -1,14 +1,15 @@
 import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
 import { businesses, messages, type Message } from '@/drizzle/schema';
 import { reminderKey } from '@shared/domain/message';
-import { dayIn } from '@shared/domain/zone';
+import { DAY_MS, dayIn } from '@shared/domain/zone';
+import type { PageRequest } from '@shared/schemas/fields';
 import { pager, type Page } from '../db/paging';
 import { isAnyOf, only } from '../db/rows';
 import type { Caller } from '../runtime';
 import { announceChange } from './announce';
 
 const UNREAD_COUNTED = 100;
-const CATCH_UP = { fetched: 1_000, shown: 5, maxAgeMs: 7 * 86_400_000 };
+const CATCH_UP = { fetched: 1_000, shown: 5, maxAgeMs: 7 * DAY_MS };
 
 export type MessageView = Omit<Message, 'position' | 'userId'>;
 
@@ -40,10 +41,7 @@ function messageView(message: Message): MessageView {
 
 const isUnreadBy = (userId: string) => and(eq(messages.userId, userId), isNull(messages.readAt));
 
-export async function listMessages(
-  { db, user }: Caller,
-  input: { cursor?: string | null; limit?: number },
-): Promise<Page<MessageView>> {
+export async function listMessages({ db, user }: Caller, input: PageRequest): Promise<Page<MessageView>> {
   const paging = pager(input, [[messages.position, 'bigint']], 'desc');
   const rows = await db
     .select()

@@ -1,9 +1,10 @@
-import { messagesAcknowledge, messagesRead, pageOnly } from '@shared/schemas/messages';
+import { anyPage } from '@shared/schemas/fields';
+import { messagesAcknowledge, messagesRead } from '@shared/schemas/messages';
 import { router, userProcedure } from '../trpc';
 import { catchUp, countUnread, listMessages, markMessages } from './inbox';
 
 export const messagesRouter = router({
-  list: userProcedure.input(pageOnly).query(({ ctx, input }) => listMessages(ctx, input)),
+  list: userProcedure.input(anyPage).query(({ ctx, input }) => listMessages(ctx, input)),
   unread: userProcedure.query(({ ctx }) => countUnread(ctx)),
   pending: userProcedure.query(({ ctx }) => catchUp(ctx)),
   acknowledge: userProcedure

@@ -5,6 +5,8 @@ import { addDays, type Day } from '@shared/domain/calendar';
 import { isReminderHour, REMINDER_COUNT, REMINDER_INTERVAL_DAYS } from '@shared/domain/reminder-dates';
 import type { OwedCharge } from '@shared/domain/reminder-text';
 import { dayIn, startOfDay } from '@shared/domain/zone';
+import { isLive } from '../billing/charge-view';
+import { isOwed } from '../billing/totals';
 import type { BusinessWrite } from '../business-write';
 import type { Database } from '../db/store';
 
@@ -16,7 +18,7 @@ export interface Candidate
 }
 
 /** The client has to act: nothing is paid in full, voided or waiting for review. */
-export const isOwed = sql`(${charges.voidedAt} is null and ${charges.status} in ('open', 'rejected'))`;
+export const isRemindable = sql`(${isLive} and ${isOwed})`;
 
 export const isLinked = isNotNull(clients.linkedUserId);
 
@@ -48,7 +50,7 @@ export function isNotRemindedOn(db: Database, today: Day): SQL {
 function isDue(db: Database, today: Day, timeZone: string): SQL | undefined {
   const intervalAgo = startOfDay(addDays(today, 1 - REMINDER_INTERVAL_DAYS), timeZone);
   return and(
-    isOwed,
+    isRemindable,
     // A literal count and a bare due date, so that the partial index applies.
     sql`${charges.remindersSent} < ${sql.raw(String(REMINDER_COUNT))}`,
     sql`${charges.dueDate} <= ${today}::date - ${businesses.reminderDaysAfterDue}`,

@@ -1,7 +1,7 @@
 import { and, count, eq, gte, sql } from 'drizzle-orm';
 import { reminders } from '@/drizzle/schema';
 import { reminderSms, SMS_DAILY_CAPS } from '@shared/domain/reminder-text';
-import { startOfDay } from '@shared/domain/zone';
+import { DAY_MS, startOfDay } from '@shared/domain/zone';
 import { lockBusiness, type BusinessWrite } from '../business-write';
 import { groupBy, only } from '../db/rows';
 import type { Runtime } from '../runtime';
@@ -9,8 +9,6 @@ import { announceChange } from './announce';
 import type { Candidate } from './reminder-candidates';
 import { logReminders, unlogReminder } from './reminder-log';
 import { SmsFailure, type Sms, type SmsFailureKind } from './sms-sender';
-
-export const DAY_MS = 86_400_000;
 
 /** A text that is logged and counted against the caps, and still has to be handed to the gateway. */
 export interface ClaimedText {

@@ -1,4 +1,5 @@
-import { byCharge, pageOnly, remindersPause } from '@shared/schemas/messages';
+import { anyPage } from '@shared/schemas/fields';
+import { byCharge, remindersPause } from '@shared/schemas/messages';
 import { ownerProcedure, router } from '../trpc';
 import { listFollowUps } from './follow-up';
 import { pauseReminders } from './pause';
@@ -21,5 +22,5 @@ export const remindersRouter = router({
     .mutation(({ ctx, input }) =>
       ctx.write(input.commandId, (write) => pauseReminders(write, input.chargeId, input.until)),
     ),
-  followUp: ownerProcedure.input(pageOnly).query(({ ctx, input }) => listFollowUps(ctx, input)),
+  followUp: ownerProcedure.input(anyPage).query(({ ctx, input }) => listFollowUps(ctx, input)),
 });

@@ -3,12 +3,18 @@ import { alias } from 'drizzle-orm/pg-core';
 import { businesses, charges, clients, messages, remindedCharges, reminders } from '@/drizzle/schema';
 import { addDays } from '@shared/domain/calendar';
 import { isReminderHour, REMINDER_INTERVAL_DAYS } from '@shared/domain/reminder-dates';
-import { dayIn, startOfDay } from '@shared/domain/zone';
+import { DAY_MS, dayIn, startOfDay } from '@shared/domain/zone';
 import type { BusinessWrite } from '../business-write';
 import { only } from '../db/rows';
 import type { Database } from '../db/store';
-import { findCandidates, isNotPaused, isOwed, isTextable, zonesInReminderHours } from './reminder-candidates';
-import { claimText, DAY_MS, pickOne, type ClaimedText } from './reminder-sms';
+import {
+  findCandidates,
+  isNotPaused,
+  isRemindable,
+  isTextable,
+  zonesInReminderHours,
+} from './reminder-candidates';
+import { claimText, pickOne, type ClaimedText } from './reminder-sms';
 
 const texted = alias(reminders, 'texted');
 const textedMessage = alias(messages, 'texted_message');
@@ -44,7 +50,7 @@ function findUncollected(db: Database, now: Date, timeZone: string, scope: SQL) 
         isNull(reminders.sms),
         isNull(messages.deliveredAt),
         isNull(remindedCharges.withdrawnAt),
-        isOwed,
+        isRemindable,
         isNotPaused(today),
         isTextable,
         notExists(textedToday),

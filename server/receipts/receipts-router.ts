@@ -29,12 +29,10 @@ export const receiptsRouter = router({
     .input(z.object({ ...fields.paging, chargeId: fields.id.optional() }).default({}))
     .query(({ ctx, input }) => reviewQueue(ctx, input)),
 
-  withdraw: userProcedure
-    .input(fields.byId.extend({ commandId: fields.commandId.optional() }))
-    .mutation(async ({ ctx, input, path }) => {
-      const businessId = await businessOf(ctx, input.id, input.commandId);
-      return writeBusiness(ctx, { businessId, command: { name: path, id: input.commandId } }, (write) =>
-        withdrawReceipt(write, input.id, ctx.user.id),
-      );
-    }),
+  withdraw: userProcedure.input(fields.commandById).mutation(async ({ ctx, input, path }) => {
+    const businessId = await businessOf(ctx, input.id, input.commandId);
+    return writeBusiness(ctx, { businessId, command: { name: path, id: input.commandId } }, (write) =>
+      withdrawReceipt(write, input.id, ctx.user.id),
+    );
+  }),
 });

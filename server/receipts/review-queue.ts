@@ -3,6 +3,7 @@ import { receipts } from '@/drizzle/schema';
 import { sumCents } from '@shared/domain/money';
 import { receiptHints, type ReceiptHints } from '@shared/domain/receipt-hints';
 import type { ReceiptReading } from '@shared/domain/receipt-reading';
+import type { PageRequest } from '@shared/schemas/fields';
 import type { Owner } from '../accounts/ownership';
 import { chargeView, loadCharges, type ChargeView } from '../billing/charge-view';
 import { pager, type Page } from '../db/paging';
@@ -21,9 +22,7 @@ export interface ReviewItem extends ReceiptView {
   charges: ChargeView[];
 }
 
-interface QueueRequest {
-  cursor?: string | null;
-  limit?: number;
+interface QueueRequest extends PageRequest {
   /** Only the receipt that waits on this charge. */
   chargeId?: string;
 }

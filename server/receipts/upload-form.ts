@@ -28,7 +28,7 @@ const parseForm = multer({
 
 const formFields = z.object({
   chargeId: z.preprocess((value) => [value ?? []].flat(), z.array(fields.id)),
-  commandId: fields.commandId.optional(),
+  ...fields.command,
 });
 
 const tooManyCharges = (): Refusal =>

@@ -1,5 +1,6 @@
 import { and, countDistinct, eq, isNull } from 'drizzle-orm';
 import { charges, isUnpaid, receiptCharges } from '@/drizzle/schema';
+import { isUnderReview } from '../billing/totals';
 import type { Database } from '../db/store';
 
 /** The receipts that wait for review. Starts from the unpaid charges, so that history costs nothing. */
@@ -12,7 +13,7 @@ export function waitingIds(db: Database, businessId: string, chargeId?: string) 
       and(
         eq(charges.businessId, businessId),
         isUnpaid(charges),
-        eq(charges.status, 'underReview'),
+        isUnderReview,
         chargeId ? eq(charges.id, chargeId) : undefined,
       ),
     );

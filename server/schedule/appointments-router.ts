@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { businesses } from '@/drizzle/schema';
 import { startOfDay } from '@shared/domain/zone';
-import { byId } from '@shared/schemas/fields';
+import { anyPage, byId } from '@shared/schemas/fields';
 import * as inputs from '@shared/schemas/schedule';
 import { getService } from '../clients/lookup';
 import { found } from '../errors';
@@ -34,7 +34,7 @@ export const appointmentsRouter = router({
     return { starts: await suggestStarts(db, business, durationMin, dayStart > now ? dayStart : now) };
   }),
 
-  mine: userProcedure.input(inputs.mySessions).query(({ ctx, input }) => listMySessions(ctx, input)),
+  mine: userProcedure.input(anyPage).query(({ ctx, input }) => listMySessions(ctx, input)),
 
   suggest: userProcedure.input(byId).query(async ({ ctx: { db, user, now }, input }) => {
     const session = await getSession(db, user.id, input.id);

@@ -1,6 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { appointments, businesses, clients, services, users } from '@/drizzle/schema';
-import type { MySessions } from '@shared/schemas/schedule';
+import type { PageRequest } from '@shared/schemas/fields';
 import type { Page } from '../db/paging';
 import type { Database } from '../db/store';
 import { found } from '../errors';
@@ -50,7 +50,7 @@ export async function getSession(db: Database, userId: string, id: string): Prom
 /** The caller's sessions with every professional, from those under way onwards. */
 export async function listMySessions(
   { db, user, now }: Caller,
-  input: MySessions,
+  input: PageRequest,
 ): Promise<Page<ClientSession>> {
   const paging = byStart(input);
   const rows = await selectSessions(db, and(eq(clients.linkedUserId, user.id), endsAfter(now), paging.after))

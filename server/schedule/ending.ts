@@ -61,7 +61,7 @@ export async function endEnrollment(write: BusinessWrite, id: string): Promise<E
   return getEnrollment(tx, business.id, id, today);
 }
 
-/** For a client who is archived or deleted: ends every enrollment and every session still to come. */
+/** For a client who is archived: ends every enrollment and every session still to come. */
 export async function endClientSchedule(write: BusinessWrite, clientId: string): Promise<void> {
   await closeEnrollments(write, eq(enrollments.clientId, clientId));
   await dropComingSessions(write, clientId);

@@ -1,5 +1,5 @@
 import { dayIn } from '@shared/domain/zone';
-import { byId } from '@shared/schemas/fields';
+import { byId, commandById } from '@shared/schemas/fields';
 import * as inputs from '@shared/schemas/schedule';
 import { ownerProcedure, router } from '../trpc';
 import { editEnrollment } from './editing';
@@ -29,6 +29,6 @@ export const enrollmentsRouter = router({
     .mutation(({ ctx, input }) => ctx.write(input.commandId, (write) => editEnrollment(write, input))),
 
   end: ownerProcedure
-    .input(inputs.enrollmentEnd)
+    .input(commandById)
     .mutation(({ ctx, input }) => ctx.write(input.commandId, (write) => endEnrollment(write, input.id))),
 });

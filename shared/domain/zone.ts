@@ -6,7 +6,7 @@ export const DEFAULT_TIME_ZONE = 'America/Sao_Paulo';
 export type Instant = Date | string;
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 

@@ -5,7 +5,6 @@ import { LIMITS } from '../domain/limits';
 import { t } from '../i18n';
 import * as fields from './fields';
 
-const command = { commandId: fields.commandId.optional() };
 const lineKeys = z.array(z.string().max(80)).max(LIMITS.batchSize);
 
 function distinctList<Item extends z.ZodType>(
@@ -29,7 +28,7 @@ const draftChoice = z.object({
 export type DraftChoice = z.output<typeof draftChoice>;
 
 export const bulkIssue = z.object({
-  ...command,
+  ...fields.command,
   month: fields.month,
   fingerprint: z.string().max(100).optional(),
   drafts: distinctList(draftChoice, LIMITS.batchSize, (draft) => draft.clientId).optional(),
@@ -39,7 +38,7 @@ export const byMonth = z.object({ month: fields.month });
 export const clientMonth = byMonth.extend({ clientId: fields.id });
 
 export const chargeCreate = draftChoice.extend({
-  ...command,
+  ...fields.command,
   month: fields.month,
   amountCents: fields.positiveCents.optional(),
   fingerprint: z.string().max(100).optional(),
@@ -47,10 +46,10 @@ export const chargeCreate = draftChoice.extend({
   description: fields.name.optional(),
 });
 
-export const draftWaive = clientMonth.extend({ ...command, keys: lineKeys.min(1) });
+export const draftWaive = clientMonth.extend({ ...fields.command, keys: lineKeys.min(1) });
 
 export const sessionsSettle = z.object({
-  ...command,
+  ...fields.command,
   ids: distinctList(fields.id, LIMITS.batchSize, (id) => id),
   /** They did not take place, so they are cancelled instead. */
   missed: z.boolean().optional(),
@@ -62,7 +61,6 @@ export const monthList = byMonth.extend({
   search: fields.search.optional(),
 });
 
-export const anyPage = z.object(fields.paging).default({});
 export const statement = z.object({ ...fields.paging, clientId: fields.id });
 
 export const exportPeriod = z.object({
@@ -76,7 +74,7 @@ const seen = z.object({ id: fields.id, version: fields.version.optional() });
 const seenList = <Item extends z.ZodType<{ id: string }>>(item: Item, max: number) =>
   distinctList(item, max, (charge) => charge.id).refine((list) => list.length > 0, t('input.required'));
 
-export const chargeDecision = seen.extend({ ...command, receiptId: fields.id.nullish() });
+export const chargeDecision = seen.extend({ ...fields.command, receiptId: fields.id.nullish() });
 
 const paymentDay = {
   paidOn: fields.day.optional(),
@@ -90,7 +88,7 @@ export const markPaid = chargeDecision.extend({
 });
 
 export const markManyPaid = z.object({
-  ...command,
+  ...fields.command,
   charges: seenList(seen, LIMITS.chargesAtOnce),
   ...paymentDay,
 });
@@ -98,7 +96,7 @@ export const markManyPaid = z.object({
 export const reject = chargeDecision.extend({ reason: fields.reason });
 
 export const approveReceipt = z.object({
-  ...command,
+  ...fields.command,
   receiptId: fields.id,
   /** Zero returns that charge to open. Without an amount, its balance. */
   charges: seenList(seen.extend({ amountCents: fields.cents.optional() }), LIMITS.chargesPerReceipt),
@@ -106,16 +104,16 @@ export const approveReceipt = z.object({
 });
 
 export const rejectReceipt = z.object({
-  ...command,
+  ...fields.command,
   receiptId: fields.id,
   charges: seenList(seen, LIMITS.chargesPerReceipt),
   reason: fields.reason,
 });
 
-export const undo = z.object({ ...command, undoes: fields.commandId });
+export const undo = z.object({ ...fields.command, undoes: fields.commandId });
 
 export const chargeEdit = seen.extend({
-  ...command,
+  ...fields.command,
   waiveLineIds: z.array(fields.id).max(LIMITS.batchSize).optional(),
   /** The new total, after any waived lines. */
   amountCents: fields.positiveCents.optional(),
@@ -124,7 +122,7 @@ export const chargeEdit = seen.extend({
 });
 
 export const chargeVoid = seen.extend({
-  ...command,
+  ...fields.command,
   reason: fields.reason,
   /** Forgives its fees and sessions instead of freeing them to be billed again. */
   waiveLines: z.boolean().optional(),

@@ -4,10 +4,8 @@ import { LIMITS } from '../domain/limits';
 import { t } from '../i18n';
 import * as fields from './fields';
 
-const command = { commandId: fields.commandId.optional() };
 const archived = z.boolean().optional();
 
-export const commandById = fields.byId.extend(command);
 export const byPhone = z.object({ phone: fields.phone });
 
 const contact = z.object({ name: fields.name, phone: fields.phone });
@@ -17,14 +15,14 @@ const newClient = contact.extend({
 });
 const clientChange = newClient.partial().extend({ id: fields.id, archived });
 
-export const clientCreate = newClient.extend(command);
-export const clientUpdate = clientChange.extend(command);
+export const clientCreate = newClient.extend(fields.command);
+export const clientUpdate = clientChange.extend(fields.command);
 export const clientList = z
   .object({ ...fields.paging, search: fields.search.optional(), archived })
   .default({});
 
 export const clientImport = z.object({
-  ...command,
+  ...fields.command,
   // Counted first, so that an oversized list is refused before any phone is parsed.
   contacts: z
     .array(z.unknown())
@@ -37,7 +35,7 @@ export type ClientChange = z.output<typeof clientChange>;
 export type ClientList = z.output<typeof clientList>;
 
 export const serviceCreate = z.object({
-  ...command,
+  ...fields.command,
   name: fields.name,
   durationMin: fields.wholeNumber(RANGES.durationMin),
   priceCents: fields.cents,

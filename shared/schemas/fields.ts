@@ -73,7 +73,10 @@ export const version = wholeNumber([0, 2_000_000_000]);
 /** Chosen by the caller, so that a repeated request acts once. */
 export const commandId = z.string().regex(/^[\w-]{8,64}$/);
 
+export const command = { commandId: commandId.optional() };
+
 export const byId = z.object({ id });
+export const commandById = byId.extend(command);
 
 export const paging = {
   cursor: z.string().max(1_000).nullish(),
@@ -81,3 +84,6 @@ export const paging = {
   // tRPC's infinite queries always send it.
   direction: z.enum(['forward', 'backward']).optional(),
 };
+
+export const anyPage = z.object(paging).default({});
+export type PageRequest = z.output<typeof anyPage>;

@@ -5,8 +5,6 @@ import * as fields from './fields';
 
 const messageIds = z.array(fields.id).max(LIMITS.batchSize);
 
-export const pageOnly = z.object(fields.paging).default({});
-
 export const messagesAcknowledge = z.object({ ids: messageIds });
 
 /** Without `ids`, every message. */
@@ -18,6 +16,6 @@ export const byCharge = z.object({ chargeId: fields.id });
 
 /** `until` is the last day of the pause; null resumes. */
 export const remindersPause = byCharge.extend({
+  ...fields.command,
   until: fields.day.nullable(),
-  commandId: fields.commandId.optional(),
 });

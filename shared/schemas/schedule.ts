@@ -7,8 +7,6 @@ import { MAX_WEEKLY_SLOTS, tidySlots } from '../domain/occurrences';
 import { t } from '../i18n';
 import * as fields from './fields';
 
-const commandId = fields.commandId.optional();
-
 /** The start that was on screen. If the session has moved since, the change is refused. */
 const seenStart = fields.instant.optional();
 
@@ -16,7 +14,7 @@ const seenStart = fields.instant.optional();
 const together = z.boolean().optional();
 
 export const appointmentCreate = z.object({
-  commandId,
+  ...fields.command,
   clientId: fields.id,
   serviceId: fields.id,
   start: fields.instant,
@@ -28,14 +26,14 @@ export const appointmentList = z
   .refine(({ from, to }) => from <= to, { path: ['to'], error: t('schedule.errors.endBeforeStart') });
 
 export const appointmentChange = z.object({
-  commandId,
+  ...fields.command,
   id: fields.id,
   action: z.enum(STATUS_ACTIONS),
   seenStart,
 });
 
 export const appointmentNote = z.object({
-  commandId,
+  ...fields.command,
   id: fields.id,
   note: fields.text(LIMITS.noteLength),
   /** The text that this edit started from. Without it, the note is simply replaced. */
@@ -43,7 +41,7 @@ export const appointmentNote = z.object({
 });
 
 export const appointmentMove = z.object({
-  commandId,
+  ...fields.command,
   id: fields.id,
   start: fields.instant,
   seenStart,
@@ -51,8 +49,6 @@ export const appointmentMove = z.object({
 });
 
 export const freeTimes = z.object({ serviceId: fields.id, from: fields.day });
-
-export const mySessions = z.object(fields.paging).default({});
 
 const enrollmentFields = z.object({
   serviceId: fields.id,
@@ -68,20 +64,18 @@ const enrollmentFields = z.object({
 });
 
 export const enrollmentCreate = enrollmentFields.extend({
-  commandId,
+  ...fields.command,
   clientId: fields.id,
   /** Also creates this month's occurrences from before today. */
   includePast: z.boolean().optional(),
 });
 
 export const enrollmentUpdate = enrollmentFields.partial().extend({
-  commandId,
+  ...fields.command,
   id: fields.id,
   /** When a new price or billing type begins; this month by default. */
   fromMonth: fields.month.optional(),
 });
-
-export const enrollmentEnd = z.object({ commandId, id: fields.id });
 
 export const enrollmentList = z.object({ clientId: fields.id.optional(), ...fields.paging }).default({});
 
@@ -90,7 +84,6 @@ export type AppointmentList = z.output<typeof appointmentList>;
 export type AppointmentChange = z.output<typeof appointmentChange>;
 export type AppointmentNote = z.output<typeof appointmentNote>;
 export type AppointmentMove = z.output<typeof appointmentMove>;
-export type MySessions = z.output<typeof mySessions>;
 export type EnrollmentCreate = z.output<typeof enrollmentCreate>;
 export type EnrollmentUpdate = z.output<typeof enrollmentUpdate>;
 export type EnrollmentList = z.output<typeof enrollmentList>;
