@@ -62,13 +62,12 @@ export function useAppointment(id: string): Loaded<AgendaItem> {
   const own = trpc.appointments.get.useQuery({ id });
   const saved = useSavedAgenda();
   const [newest] = [
-    { item: own.data, dataUpdatedAt: own.dataUpdatedAt },
     ...copiesInLists(id),
     { item: saved.data?.items.find((each) => each.id === id), dataUpdatedAt: saved.dataUpdatedAt },
   ]
     .filter(({ item }) => item)
     .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt);
-  const item = newest?.item;
+  const item = newest && prefersSaved(own, newest) ? newest.item : own.data;
   return useLoaded(
     own,
     useMemo(() => item && overlay.appointment(item), [item, overlay]),

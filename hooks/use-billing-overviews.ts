@@ -24,8 +24,7 @@ export function useDebtors() {
   const saved = useSavedCharges().data;
   const copy = !useOnline() && effects.size > 0 && saved && holdsAllUnpaid(saved) ? saved : undefined;
   const fromCopy = useMemo(() => copy && { pages: [debtorsAmong(copy.items.map(charge))] }, [copy, charge]);
-  const paged = usePaged(own, fromCopy ?? own.data);
-  return { ...paged, hasNextPage: paged.hasNextPage && !copy };
+  return usePaged(own, fromCopy ?? own.data, copy !== undefined);
 }
 
 export function useTwelveMonths(lastMonth: Month) {

@@ -1,9 +1,11 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { createTRPCQueryUtils } from '@trpc/react-query';
 import { CACHE_ROW_BYTES } from '@/constants/network';
 import { addDays, monthOf, type Day, type Month } from '@shared/domain/calendar';
 import { LIMITS } from '@shared/domain/limits';
 import { firstThatFit } from './cache-size';
-import type { Page } from './paging';
+import { BY_CURSOR, type Page } from './paging';
+import { queryClient } from './query-client';
 import { api } from '.';
 import type { RouterOutputs } from './types';
 
@@ -14,7 +16,13 @@ const DAYS_AHEAD = 14;
 /** Stored before anything else, never dropped for being unused, and fetched again mostly on a change. */
 export const KEPT = { meta: { offline: true }, gcTime: Infinity, staleTime: 3_600_000 };
 
-export async function allPages<Item>(
+/** The first pages of a list, kept under the key that its screen uses. */
+export const FIRST_PAGES = { ...KEPT, ...BY_CURSOR, pages: 2 };
+
+/** Fills the cache under tRPC's keys from outside React. */
+export const cached = createTRPCQueryUtils({ client: api.trpc, queryClient });
+
+async function allPages<Item>(
   fetchPage: (paging: { cursor: string | undefined; limit: number }) => Promise<Page<Item>>,
 ): Promise<Item[]> {
   const items: Item[] = [];

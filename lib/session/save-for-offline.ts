@@ -1,21 +1,11 @@
-import { createTRPCQueryUtils } from '@trpc/react-query';
 import { SAVE_FOR_OFFLINE } from '@/constants/network';
 import type { Day } from '@shared/domain/calendar';
 import { dayIn } from '@shared/domain/zone';
-import { api, queryClient, type Me } from '../api';
+import { queryClient, type Me } from '../api';
 import { useConnection } from '../api/connection';
-import { KEPT, reviewQueue, savedAgenda, savedCharges } from '../api/saved-copies';
+import { cached, FIRST_PAGES, KEPT, reviewQueue, savedAgenda, savedCharges } from '../api/saved-copies';
 import { saveScreens } from './save-screens';
 import { useSessionStore } from './session-store';
-
-const cached = createTRPCQueryUtils({ client: api.trpc, queryClient });
-
-/** The first pages of a list, under the key that its screen uses. */
-const FIRST_PAGES = {
-  ...KEPT,
-  pages: 2,
-  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
-};
 
 async function saveOwnDebts(): Promise<void> {
   await cached.charges.mine.prefetchInfinite({}, FIRST_PAGES);
@@ -65,7 +55,7 @@ export function saveForOffline(): () => void {
     await saveCopies(me);
     notBefore = performance.now() + (performance.now() - started) * SAVE_FOR_OFFLINE.restFactor;
     saving = false;
-    if (changedWhileSaving) void queryClient.invalidateQueries({ queryKey: [['saved']] });
+    if (changedWhileSaving) schedule();
     changedWhileSaving = false;
     await saveScreens();
   }

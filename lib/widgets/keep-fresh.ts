@@ -1,11 +1,9 @@
-import { createTRPCQueryUtils } from '@trpc/react-query';
 import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { signedOutSnapshot, type WidgetSnapshot } from '@shared/domain/widget-snapshot';
 import { dayIn } from '@shared/domain/zone';
-import { api, queryClient } from '../api';
-import { BY_CURSOR } from '../api/paging';
-import { KEPT, savedAgenda } from '../api/saved-copies';
+import { queryClient } from '../api';
+import { cached, FIRST_PAGES, KEPT, savedAgenda } from '../api/saved-copies';
 import { reportError } from '../crash-reports';
 import { useOutbox } from '../outbox';
 import { restoreSession, useSessionStore } from '../session';
@@ -16,10 +14,7 @@ async function fetchSources(staleTime: number): Promise<void> {
   const { status, me } = useSessionStore.getState();
   if (status !== 'signedIn' || !me) return;
   await Promise.all([
-    createTRPCQueryUtils({ client: api.trpc, queryClient }).appointments.mine.prefetchInfinite(
-      {},
-      { ...KEPT, ...BY_CURSOR, staleTime, pages: 2 },
-    ),
+    cached.appointments.mine.prefetchInfinite({}, { ...FIRST_PAGES, staleTime }),
     me.business &&
       queryClient.prefetchQuery({ ...savedAgenda(dayIn(new Date(), me.business.timeZone)), staleTime }),
   ]);

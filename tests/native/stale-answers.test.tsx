@@ -8,6 +8,11 @@ import { markPaid } from '@/lib/outbox/charge-commands';
 import { billClients, bookSession, untilSaved } from '../support/fake-device';
 import { fakeBackend, network, renderScreen } from '../support/render-app';
 
+jest.mock('@/constants/network', () => ({
+  ...jest.requireActual('@/constants/network'),
+  SAVE_FOR_OFFLINE: { quietMs: 200, restFactor: 0 },
+}));
+
 const backend = fakeBackend();
 let pro, shown;
 beforeEach(async () => void (pro = await backend.professional()));
@@ -58,6 +63,24 @@ test("a screen's first answer is fetched again if a change came while it was on 
   void refreshAll();
   release();
   await waitFor(() => expect(shown?.status).toBe('paid'));
+});
+
+test("a download that another device's note outran neither hides it nor stays as the saved copy", async () => {
+  const { id } = await bookSession(pro, backend.newPhone());
+  const held = holdAnswer('appointments.list');
+  await renderScreen(
+    showing(() => useAppointment(id)),
+    { as: pro },
+  );
+  const release = await held;
+  await pro.api.appointments.setNote.mutate({ id, note: 'Trazer o livro' });
+  await act(refreshAll);
+  release();
+  await untilSaved();
+  expect(shown.note).toBe('Trazer o livro');
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('cache:saved.agenda')).toContain('Trazer o livro'),
+  );
 });
 
 test('a download that began before a payment does not bring the debt back', async () => {
