@@ -1,8 +1,6 @@
-import { once } from 'node:events';
 import { createReadStream, createWriteStream, rmSync } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import { setImmediate } from 'node:timers/promises';
-import { createGunzip, createGzip, type ZlibOptions } from 'node:zlib';
+import { createGunzip, createGzip } from 'node:zlib';
 import split from 'split2';
 import { z } from 'zod';
 import { publish } from '../db/durable-files';
@@ -34,17 +32,15 @@ export async function writeBackupFile(
   fill: (add: AddBatch) => Promise<void>,
 ): Promise<void> {
   const draft = `${path}.partial`;
-  const gzip = createGzip({
-    level: 1,
-    chunkSize: CHUNK_BYTES,
-    writableHighWaterMark: 4 * CHUNK_BYTES,
-  } as ZlibOptions);
+  const gzip = createGzip({ level: 1 });
   const written = pipeline(gzip, createWriteStream(draft, { mode: 0o600 }));
-  // Waits only when the buffer is full, so that compressing overlaps with reading the database.
-  async function writeLine(name: string, json: string): Promise<void> {
-    const room = gzip.write(`${name}\t${json}\n`);
-    await Promise.race([written, room ? setImmediate() : once(gzip, 'drain')]);
-  }
+  const writeLine = (name: string, json: string): Promise<void> =>
+    Promise.race([
+      written,
+      new Promise<void>((resolve, reject) =>
+        gzip.write(`${name}\t${json}\n`, (error) => (error ? reject(error) : resolve())),
+      ),
+    ]);
   try {
     await writeLine(HEADER, JSON.stringify({ format: FORMAT, migrations }));
     await fill(({ table, rows }) => writeLine(table, rows));

@@ -206,5 +206,7 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
       status: 409,
     });
     expect(await monthOf('2027-01')).toMatchObject({ arrearsCents: 55_000, billedCents: 0 });
+    const { id } = await issueCharge(pro);
+    expect((await pro.api.charges.get.query({ id })).lines).toMatchObject([{ description: 'Cobrança avulsa' }]);
   });
 });

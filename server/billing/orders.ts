@@ -48,8 +48,8 @@ export function toOrder(draft: Draft, choice: DraftChoice & { description?: stri
 function adjustmentOf({ amountCents, lines, adjustmentName }: Order, month: Month) {
   const difference = amountCents - sumCents(lines, (line) => line.amountCents);
   if (difference === 0) return [];
-  const wording = amountCents === proRataOf(lines) ? 'proRata' : 'adjustment';
-  const description = adjustmentName ?? t(`charges.line.${wording}`);
+  const cause = amountCents === proRataOf(lines) ? 'proRata' : 'adjustment';
+  const description = adjustmentName ?? t(`charges.line.${lines.length > 0 ? cause : 'oneOff'}`);
   return [
     {
       kind: 'adjustment' as const,

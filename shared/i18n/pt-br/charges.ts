@@ -5,6 +5,7 @@ export const charges = {
     credit: 'Crédito · {{service}} · {{day}}',
     difference: 'Diferença · {{service}} · {{day}}',
     adjustment: 'Ajuste',
+    oneOff: 'Cobrança avulsa',
     proRata: 'Ajuste · proporcional',
   },
   refusal: {
