@@ -28,9 +28,10 @@ export async function findClashes<Session extends Wanted>(
     .select({
       start: appointments.start,
       durationMin: appointments.durationMin,
-      clientId: appointments.clientId,
+      clientName: clients.name,
     })
     .from(appointments)
+    .innerJoin(clients, eq(clients.id, appointments.clientId))
     .where(
       and(
         takesTime(business, sql`wanted.since`, sql`wanted.until`),
@@ -45,14 +46,13 @@ export async function findClashes<Session extends Wanted>(
       place: sql<number>`wanted.place`,
       start: other.start,
       durationMin: other.durationMin,
-      clientName: clients.name,
+      clientName: other.clientName,
     })
     .from(
       sql`json_to_recordset(${JSON.stringify(wanted)}::text::json)
         as wanted(place integer, id uuid, since timestamptz, until timestamptz)`,
     )
-    .crossJoinLateral(other)
-    .innerJoin(clients, eq(clients.id, other.clientId));
+    .crossJoinLateral(other);
   const planned = await slotsNotYetGenerated(tx, business, first.start, endOf(last));
 
   return sessions.flatMap((session, index) => {
