@@ -1,4 +1,6 @@
 import { trpc, type RouterOutputs } from '@/lib/api';
+import { BY_CURSOR, withItems } from '@/lib/api/paging';
+import { flushChargeDecisions } from '@/lib/outbox/flush';
 import { chargeMessage } from '@/lib/push/charge-message';
 import type { Day } from '@shared/domain/calendar';
 import { useToday } from './use-today';
@@ -22,28 +24,23 @@ export function useReminderActions(chargeId: string) {
   };
 }
 
-/** Late charges that need a personal word. `data.items` holds every page loaded so far. */
+/** The charges that need a personal word. `data.items` holds every page loaded so far. */
 export function useFollowUps() {
-  return trpc.reminders.followUp.useInfiniteQuery(
-    {},
-    {
-      getNextPageParam: (page) => page.nextCursor,
-      select: (data) => ({ ...data, items: data.pages.flatMap((page) => page.items) }),
-    },
-  );
+  return trpc.reminders.followUp.useInfiniteQuery({ includeNew: true }, { ...BY_CURSOR, select: withItems });
 }
 
-export function useFollowUpCount(): number {
-  return trpc.reminders.followUp.useQuery({ limit: 1 }).data?.total ?? 0;
-}
-
-export function useSaveReminderSettings() {
-  return trpc.business.update.useMutation().mutateAsync;
+export function useFollowUpCounts(): { lateCount: number; newCount: number } {
+  const { total = 0, newCount = 0 } =
+    trpc.reminders.followUp.useQuery({ limit: 1, includeNew: true }).data ?? {};
+  return { lateCount: total - newCount, newCount };
 }
 
 /** The message to send by hand about a charge, from its current balance. */
 export function useChargeMessage(): (chargeId: string) => Promise<string> {
   const { charges } = trpc.useUtils();
   const today = useToday();
-  return async (id) => chargeMessage(await charges.get.fetch({ id }), today);
+  return async (id) => {
+    await flushChargeDecisions();
+    return chargeMessage(await charges.get.fetch({ id }, { staleTime: 0 }), today);
+  };
 }

@@ -33,7 +33,12 @@ function MonthRow({ month, billedCents, paidCents }: MonthFigures): ReactElement
           <Text variant="row" tabular>
             {formatMoney(paidCents)}
           </Text>
-          <Text variant="meta" weight="semibold" tone={missing > 0 ? 'error' : 'success'}>
+          <Text
+            variant="meta"
+            weight="semibold"
+            tone={missing > 0 ? 'error' : 'success'}
+            className="text-right"
+          >
             {missing > 0
               ? t('billing.history.missing', { amount: formatMoney(missing) })
               : t('billing.history.complete')}

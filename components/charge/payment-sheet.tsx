@@ -45,6 +45,8 @@ export function PaymentSheet({ charge, onClose, onPay }: PaymentSheetProps): Rea
       <MoneyField
         form={form}
         name="amountCents"
+        autoFocus
+        onSubmitEditing={submit}
         label={t('receipts.review.received')}
         hint={t('chargePage.payments.balance', { amount: formatMoney(balanceCents) })}
       />

@@ -9,25 +9,18 @@ import { Avatar } from '@/components/ui/avatar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
-import { useOverlay } from '@/hooks/use-overlay';
 import { useStatement } from '@/hooks/use-statement';
-import { sumCents } from '@shared/domain/money';
 
 export function StatementScreen({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useStatement(clientId);
-  const overlay = useOverlay();
   const statement = query.data?.pages[0];
-  const stored = query.data?.pages.flatMap((page) => page.items) ?? [];
-  const items = stored.map(overlay.charge);
-  const unsentCents =
-    sumCents(items, (charge) => charge.paidCents) - sumCents(stored, (charge) => charge.paidCents);
 
   return (
     <StackScreen title={t('chargePage.statementPage.title')} scroll={false}>
       <PagedList
         query={query}
-        items={items}
+        items={query.data?.pages.flatMap((page) => page.items) ?? []}
         keyOf={(charge) => charge.id}
         renderItem={(charge) => <ChargeRow byMonth charge={charge} />}
         empty={<EmptyState icon="wallet-outline" title={t('chargePage.statementPage.empty')} />}
@@ -50,13 +43,13 @@ export function StatementScreen({ clientId }: { clientId: string }): ReactElemen
                   compact
                   tone="success"
                   label={t('chargePage.statementPage.paid')}
-                  cents={statement.totals.paidCents + unsentCents}
+                  cents={statement.totals.paidCents}
                 />
                 <TotalTile
                   compact
-                  tone={statement.totals.balanceCents > unsentCents ? 'warning' : 'primary'}
+                  tone={statement.totals.balanceCents > 0 ? 'warning' : 'primary'}
                   label={t('chargePage.statementPage.balance')}
-                  cents={statement.totals.balanceCents - unsentCents}
+                  cents={statement.totals.balanceCents}
                 />
               </View>
             </>

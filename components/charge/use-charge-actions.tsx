@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { studentOf } from '@/components/billing/charge-titles';
 import { DecisionBar } from '@/components/receipts/decision-bar';
+import { openUpload } from '@/components/receipts/open-upload';
 import { RejectSheet } from '@/components/receipts/reject-sheet';
 import { showActionMenu } from '@/components/ui/action-menu';
 import { attempt } from '@/components/ui/attempt';
@@ -33,7 +34,7 @@ export function useChargeActions(charge: ShownCharge): ChargeActions {
   const setSheet = (name?: SheetName): void => setOpened({ sheet: name, seen: charge });
   const [paying, setPaying] = useState(false);
   const close = (): void => setSheet(undefined);
-  const openUpload = (): void => router.push(`/send-receipt?chargeIds=${charge.id}`);
+  const upload = (): void => openUpload([charge]);
   const unpaid = chargeAllows(charge, 'markPaid');
   const waiting = chargeAllows(charge, 'reject');
   const name = studentOf(charge);
@@ -46,7 +47,7 @@ export function useChargeActions(charge: ShownCharge): ChargeActions {
           variant={waiting ? 'secondary' : 'primary'}
           icon="cloud-upload-outline"
           label={label}
-          onPress={openUpload}
+          onPress={upload}
         />
       ),
     };
@@ -77,7 +78,7 @@ export function useChargeActions(charge: ShownCharge): ChargeActions {
         {
           label: t(waiting ? 'receipts.owed.replace' : 'receipts.send.titlePro'),
           icon: 'attach',
-          onPress: openUpload,
+          onPress: upload,
         },
         {
           label: t('chargePage.void.title'),

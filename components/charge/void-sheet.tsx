@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Checkbox } from '@/components/ui/checkbox';
 import { FormError, TextField } from '@/components/ui/form/fields';
 import { useParsedForm } from '@/components/ui/form/use-parsed-form';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { ShownCharge } from '@/hooks/use-charge';
@@ -42,12 +43,18 @@ export function VoidSheet({ charge: { id, version, lines }, onClose }: VoidSheet
       <Text tone="muted">{t('chargePage.void.hint')}</Text>
       <TextField form={form} name="reason" label={t('chargePage.void.reason')} />
       {lines.some(({ kind }) => kind !== 'adjustment') && (
-        <Checkbox
-          label={t('chargePage.void.waive')}
-          detail={t('chargePage.void.waiveHint')}
-          checked={waiveLines}
-          onChange={setWaiveLines}
-        />
+        <>
+          <Checkbox
+            label={t('chargePage.void.waive')}
+            detail={t('chargePage.void.waiveHint')}
+            checked={waiveLines}
+            onChange={setWaiveLines}
+          />
+          <Notice
+            tone={waiveLines ? 'primary' : 'warning'}
+            title={t(waiveLines ? 'chargePage.void.waived' : 'chargePage.void.billedAgain')}
+          />
+        </>
       )}
       <FormError form={form} />
     </Sheet>

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
+import { monthAndDue } from '@/components/billing/charge-titles';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { StatusChip } from '@/components/ui/status-chip';
+import { Text } from '@/components/ui/text';
 import { useChargeMessage, type FollowUp } from '@/hooks/use-reminders';
 import { useToday } from '@/hooks/use-today';
 import { router } from '@/lib/navigation';
 import { whatsAppLink } from '@/lib/push/charge-message';
 import { toast } from '@/lib/toast';
-import { formatDayNear } from '@shared/domain/date-format';
 import { formatMoney } from '@shared/domain/money';
 
 const ICONS: Record<FollowUp['reason'], IconName> = {
@@ -21,17 +22,22 @@ const ICONS: Record<FollowUp['reason'], IconName> = {
   usedUp: 'alarm-outline',
 };
 
-export function FollowUpCard({
-  item: { id, client, reason, balanceCents, dueDate },
-}: {
+interface FollowUpCardProps {
   item: FollowUp;
-}): ReactElement {
+  /** Its message was opened during this visit. Whether it was then sent, the app cannot know. */
+  opened: boolean;
+  onOpened: () => void;
+}
+
+export function FollowUpCard({ item, opened, onOpened }: FollowUpCardProps): ReactElement {
+  const { id, client, reason } = item;
   const { t } = useTranslation();
   const today = useToday();
   const messageAbout = useChargeMessage();
   const write = (): Promise<unknown> =>
     messageAbout(id)
       .then((text) => Linking.openURL(whatsAppLink(client.phone, text)))
+      .then(onOpened)
       .catch((error: Error) => toast.error(error.message));
 
   return (
@@ -40,14 +46,20 @@ export function FollowUpCard({
         bare
         leading={<Avatar name={client.name} />}
         title={client.name}
-        subtitle={t('messages.followUp.subtitle', {
-          amount: formatMoney(balanceCents),
-          due: formatDayNear(dueDate, today),
-        })}
+        subtitle={monthAndDue(item, today)}
+        trailing={
+          <Text variant="row" tabular>
+            {formatMoney(item.balanceCents)}
+          </Text>
+        }
         onPress={() => router.push(`/charge/${id}`)}
       />
       <View className="flex-row flex-wrap items-center justify-between gap-2 px-3 pb-3">
-        <StatusChip label={t(`messages.followUp.reason.${reason}`)} icon={ICONS[reason]} tone="warning" />
+        {opened ? (
+          <StatusChip label={t('messages.followUp.opened')} icon="checkmark" tone="success" />
+        ) : (
+          <StatusChip label={t(`messages.followUp.reason.${reason}`)} icon={ICONS[reason]} tone="warning" />
+        )}
         <Button
           small
           variant="tinted"

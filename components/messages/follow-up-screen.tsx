@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '@/components/shell/stack-screen';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -10,6 +10,7 @@ import { FollowUpCard } from './follow-up-card';
 export function FollowUpScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useFollowUps();
+  const [openedIds, setOpenedIds] = useState<string[]>([]);
   const items = query.data?.items ?? [];
   return (
     <StackScreen title={t('messages.followUp.title')} backTo="/billing" scroll={false}>
@@ -18,7 +19,13 @@ export function FollowUpScreen(): ReactElement {
         items={items}
         keyOf={(item) => item.id}
         header={items.length > 0 && <Text tone="muted">{t('messages.followUp.intro')}</Text>}
-        renderItem={(item) => <FollowUpCard item={item} />}
+        renderItem={(item) => (
+          <FollowUpCard
+            item={item}
+            opened={openedIds.includes(item.id)}
+            onOpened={() => setOpenedIds((ids) => [...ids, item.id])}
+          />
+        )}
         empty={
           <EmptyState
             icon="chatbubble-ellipses-outline"

@@ -38,17 +38,17 @@ export function MessageCard({ message, isNew, timeZone, onPress }: MessageCardPr
   const [icon, tone] = LOOKS[message.kind];
   const { day, time } = dayAndTime(message.createdAt, timeZone, today);
   return (
-    <Card onPress={onPress} className="flex-row gap-2.5">
-      <Icon name={icon} tone={tone} />
-      <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
-          <Text variant="row" className="shrink grow basis-[7rem]">
-            {message.title}
-          </Text>
-          {isNew && <StatusChip label={t('messages.inbox.isNew')} icon="ellipse" tone="primary" />}
-        </View>
-        <Text>{message.body}</Text>
+    <Card onPress={onPress} className="gap-1">
+      <View className="flex-row items-center gap-2">
+        <Icon name={icon} tone={tone} />
+        <Text variant="row" className="flex-1">
+          {message.title}
+        </Text>
+      </View>
+      <Text>{message.body}</Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Text variant="meta">{t('messages.inbox.when', { day: capitalize(day), time })}</Text>
+        {isNew && <StatusChip label={t('messages.inbox.isNew')} icon="ellipse" tone="primary" />}
       </View>
     </Card>
   );

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSaveBusiness } from '@/components/business/use-save-business';
 import { FormScreen } from '@/components/shell/form-screen';
 import { WholeNumberField } from '@/components/ui/form/fields';
 import { useParsedForm } from '@/components/ui/form/use-parsed-form';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
-import { useSaveReminderSettings } from '@/hooks/use-reminders';
 import { useBusiness, useMe } from '@/hooks/use-session';
-import { goBack } from '@/lib/navigation';
-import { toast } from '@/lib/toast';
 import { RANGES } from '@shared/domain/business';
 import type { Parsed } from '@shared/domain/parsed';
 import { SMS_DAILY_CAPS } from '@shared/domain/reminder-text';
@@ -23,7 +21,7 @@ export function ReminderSettingsForm(): ReactElement {
   const { t } = useTranslation();
   const business = useBusiness();
   const { smsAvailable } = useMe();
-  const save = useSaveReminderSettings();
+  const save = useSaveBusiness();
   const form = useParsedForm(
     {
       reminderDaysAfterDue: String(business.reminderDaysAfterDue),
@@ -35,14 +33,14 @@ export function ReminderSettingsForm(): ReactElement {
     control: form.control,
     name: ['reminderDaysAfterDue', 'smsReminders'],
   });
-  const submit = form.submit(async (settings) => {
-    await save(settings);
-    toast.success(t('common.saved'));
-    goBack('/settings');
-  });
 
   return (
-    <FormScreen title={t('messages.settings.title')} backTo="/settings" form={form} onSubmit={submit}>
+    <FormScreen
+      title={t('messages.settings.title')}
+      backTo="/settings"
+      form={form}
+      onSubmit={form.submit(save)}
+    >
       <Text tone="muted">{t('messages.settings.intro')}</Text>
       <WholeNumberField
         form={form}

@@ -59,21 +59,21 @@ export function OwedChargeEntry({ charge, byStudent, prominent, tick }: OwedChar
   const explained = prominent || charge.lines.length > 1 || charge.paidCents > 0;
 
   return (
-    <View className={cx('flex-row items-start border-t border-border pt-2.5', !prominent && 'pb-2.5')}>
-      {tick && (
-        <View className="-ml-2.5 -mr-0.5">
-          <Checkbox
-            hideLabel
-            label={t('receipts.owed.include', { charge: chargeTitle(charge, today) })}
-            {...tick}
-          />
-        </View>
-      )}
-      <View className="flex-1 gap-1.5">
+    <View className={cx('gap-1.5 border-t border-border pt-2.5', !prominent && 'pb-2.5')}>
+      <View className="flex-row items-start">
+        {tick && (
+          <View className="-ml-2.5 -mr-0.5">
+            <Checkbox
+              hideLabel
+              label={t('receipts.owed.include', { charge: chargeTitle(charge, today) })}
+              {...tick}
+            />
+          </View>
+        )}
         <Touchable
           role="link"
           onPress={open}
-          className="min-h-11 flex-row flex-wrap items-center gap-x-2 gap-y-1"
+          className="min-h-11 flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1"
         >
           <View className="shrink grow basis-[7rem] gap-0.5">
             <Text variant="row">{byStudent ? studentOf(charge) : monthTitle(charge, today)}</Text>
@@ -90,27 +90,23 @@ export function OwedChargeEntry({ charge, byStudent, prominent, tick }: OwedChar
             <ChargeChip charge={charge} />
           </View>
         </Touchable>
-        {charge.status === 'rejected' && (
-          <Notice
-            tone="error"
-            title={t('receipts.owed.rejected')}
-            detail={charge.rejectReason ?? undefined}
-          />
-        )}
-        {explained && <Lines charge={charge} />}
-        {prominent && (
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text variant="hero" className="max-w-full">
-              {balance}
-            </Text>
-            <Touchable role="link" onPress={open} className="min-h-11 justify-center">
-              <Text variant="label" tone="primary">
-                {t('receipts.owed.details')}
-              </Text>
-            </Touchable>
-          </View>
-        )}
       </View>
+      {charge.status === 'rejected' && (
+        <Notice tone="error" title={t('receipts.owed.rejected')} detail={charge.rejectReason ?? undefined} />
+      )}
+      {explained && <Lines charge={charge} />}
+      {prominent && (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="hero" className="max-w-full">
+            {balance}
+          </Text>
+          <Touchable role="link" onPress={open} className="min-h-11 justify-center">
+            <Text variant="label" tone="primary">
+              {t('receipts.owed.details')}
+            </Text>
+          </Touchable>
+        </View>
+      )}
     </View>
   );
 }

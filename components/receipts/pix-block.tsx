@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -14,6 +14,7 @@ import { formatMoney } from '@shared/domain/money';
 import { pixCode } from '@shared/domain/pix-code';
 import { formatPixKey } from '@shared/domain/pix-key';
 import { t as translate } from '@shared/i18n';
+import { BreakPoint } from './break-point';
 import { QRCode } from './qr-code';
 
 const QR_SIZE = 116;
@@ -35,11 +36,20 @@ function Instructions({ text }: { text: string }): ReactElement {
   );
 }
 
+/** Wraps before its dots and its "@", never inside a word. */
+function EmailAddress({ address }: { address: string }): ReactElement[] {
+  return address.split(/(?=[@.])/).map((part, index) => (
+    <Fragment key={index}>
+      {index > 0 && <BreakPoint />}
+      {part}
+    </Fragment>
+  ));
+}
+
 function PixPayment({ pix, amountCents }: { pix: PixAccount; amountCents: number }): ReactElement {
   const { t } = useTranslation();
   const code = pixCode(pix, amountCents);
   const amount = formatMoney(amountCents);
-  const key = formatPixKey(pix);
   return (
     <>
       <View className={cx(PANEL, 'flex-row flex-wrap items-center justify-center')}>
@@ -65,7 +75,7 @@ function PixPayment({ pix, amountCents }: { pix: PixAccount; amountCents: number
               <Icon name="copy-outline" size={14} />
             </View>
             <Text variant="label" weight="bold">
-              {key}
+              {pix.keyType === 'email' ? <EmailAddress address={pix.key} /> : formatPixKey(pix)}
             </Text>
             <Text variant="meta">{pix.name}</Text>
           </Touchable>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
 import { dayAndTime } from '@/components/billing/charge-text';
 import { StackScreen } from '@/components/shell/stack-screen';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -99,11 +100,14 @@ export function SendReceiptScreen({ chargeIds }: { chargeIds: string[] }): React
         <ReceiptPreview receipt={waiting} />
       ) : (
         <PanelFrame className="px-4">
-          <EmptyState
-            icon="receipt-outline"
-            title={t('receipts.send.choose')}
-            detail={t('receipts.send.formats')}
-          />
+          {/* It looks like a place to tap. Keyboards and screen readers have the buttons below. */}
+          <Pressable accessible={false} tabIndex={-1} className="grow" onPress={() => picker.pick('gallery')}>
+            <EmptyState
+              icon="receipt-outline"
+              title={t('receipts.send.choose')}
+              detail={t('receipts.send.formats')}
+            />
+          </Pressable>
         </PanelFrame>
       )}
       <SourcePicker picker={picker} compact={Boolean(file ?? waiting)} disabled={sending} />

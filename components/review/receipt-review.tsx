@@ -86,9 +86,10 @@ export function ReceiptReview({
     setApproving(false);
   }
 
+  const typedCents = item.expectedCents - form.remainingCents;
   const approveLabel =
     form.remainingCents > 0
-      ? t('receipts.review.approvePart', { amount: formatMoney(item.expectedCents - form.remainingCents) })
+      ? t('receipts.review.approvePart', { amount: formatMoney(typedCents) })
       : t('receipts.review.approve', { count: item.charges.length });
 
   return (
@@ -123,7 +124,11 @@ export function ReceiptReview({
           caption={t('receipts.review.expected', { amount: formatMoney(item.expectedCents) })}
         />
         <View className="gap-3 md:w-[380px]">
-          <ReviewHints item={item} onUseAmount={(cents) => form.typeTotal(formatMoney(cents))} />
+          <ReviewHints
+            item={item}
+            typedCents={typedCents}
+            onUseAmount={(cents) => form.typeTotal(formatMoney(cents))}
+          />
           <ReceivedFields item={item} form={form} />
         </View>
       </View>

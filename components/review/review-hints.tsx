@@ -11,11 +11,14 @@ import { formatMoney } from '@shared/domain/money';
 
 interface ReviewHintsProps {
   item: QueueItem;
+  /** What the fields add up to now. */
+  typedCents: number;
   onUseAmount: (cents: number) => void;
 }
 
 function AmountHint({
   item: { hints, reading, expectedCents },
+  typedCents,
   onUseAmount,
 }: ReviewHintsProps): ReactElement {
   const { t } = useTranslation();
@@ -56,16 +59,20 @@ function AmountHint({
       detail={t(short ? 'receipts.hints.less' : 'receipts.hints.more', {
         difference: formatMoney(Math.abs(cents - expectedCents)),
       })}
-      {...(short && { actionLabel: t('receipts.hints.useRead'), onPress: () => onUseAmount(cents) })}
+      {...(short &&
+        cents !== typedCents && {
+          actionLabel: t('receipts.hints.useRead'),
+          onPress: () => onUseAmount(cents),
+        })}
     />
   );
 }
 
 /** What the server noticed, the gravest first. None of it decides anything. */
-export function ReviewHints({ item, onUseAmount }: ReviewHintsProps): ReactElement {
+export function ReviewHints(props: ReviewHintsProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { seenBefore, scheduled } = item.hints;
+  const { seenBefore, scheduled } = props.item.hints;
   return (
     <View aria-live="polite" className="gap-2">
       {seenBefore && (
@@ -89,7 +96,7 @@ export function ReviewHints({ item, onUseAmount }: ReviewHintsProps): ReactEleme
           detail={t('receipts.hints.scheduledHint')}
         />
       )}
-      <AmountHint item={item} onUseAmount={onUseAmount} />
+      <AmountHint {...props} />
     </View>
   );
 }

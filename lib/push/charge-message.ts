@@ -7,9 +7,10 @@ import type { RouterOutputs } from '../api';
 
 /** What a professional sends by hand: the balance, how to pay it, and the link to the web app. */
 export function chargeMessage(charge: RouterOutputs['charges']['get'], today: Day): string {
-  const { id, business, month, balanceCents, dueDate, pixCode, payee } = charge;
+  const { id, business, client, month, balanceCents, dueDate, pixCode, payee } = charge;
   const greeting = t('messages.share.greeting', {
     business: business.name,
+    name: client.name,
     month: formatMonthNear(month, today),
     amount: formatMoney(balanceCents),
     due: formatDayNear(dueDate, today),

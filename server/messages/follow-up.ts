@@ -1,4 +1,4 @@
-import { and, count, eq, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, gte, isNotNull, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import { businesses, charges, clients, messages, remindedCharges, reminders } from '@/drizzle/schema';
 import type { Day, Month } from '@shared/domain/calendar';
 import { balanceOf } from '@shared/domain/charge-state';
@@ -9,6 +9,9 @@ import type { Owner } from '../accounts/ownership';
 import { pager, type Page } from '../db/paging';
 import { only } from '../db/rows';
 import { isNotPaused, isRemindable, isTextable } from './reminder-candidates';
+
+/** How long a charge counts as just issued. */
+const NEW_FOR_MS = 3 * DAY_MS;
 
 export type FollowUpReason = 'noApp' | 'undelivered' | 'usedUp';
 
@@ -37,18 +40,27 @@ function reasonFor({ now, runtime }: Owner): SQL<FollowUpReason | null> {
     when ${charges.remindersSent} >= ${REMINDER_COUNT} then 'usedUp' end`;
 }
 
-/** Late charges for which automatic reminders can do no more, oldest first. */
+/**
+ * Late charges for which automatic reminders can do no more, oldest first. `includeNew` adds those just
+ * issued to clients without the app, who are told of them in no other way.
+ */
 export async function listFollowUps(
   owner: Owner,
-  input: PageRequest,
-): Promise<Page<FollowUp> & { total: number }> {
+  input: PageRequest & { includeNew?: boolean },
+): Promise<Page<FollowUp> & { total: number; newCount: number }> {
   const { db, business, now } = owner;
   const today = dayIn(now, business.timeZone);
-  const reason = reasonFor(owner);
+  const isLate = lt(charges.dueDate, today);
+  const reason = sql<FollowUpReason>`case when ${isLate} then ${reasonFor(owner)} else 'noApp' end`;
+  const isNew = and(
+    gte(charges.dueDate, today),
+    gt(charges.issuedAt, new Date(now.getTime() - NEW_FOR_MS)),
+    isNull(clients.linkedUserId),
+  );
   const needsWord = and(
     eq(charges.businessId, business.id),
     isRemindable,
-    lt(charges.dueDate, today),
+    or(isLate, input.includeNew ? isNew : undefined),
     isNotPaused(today),
     isNotNull(reason),
   );
@@ -57,7 +69,7 @@ export async function listFollowUps(
     [charges.id, 'uuid'],
   ]);
   const rows = await db
-    .select({ charge: charges, client: clients, reason: reason as SQL<FollowUpReason> })
+    .select({ charge: charges, client: clients, reason })
     .from(charges)
     .innerJoin(businesses, eq(businesses.id, charges.businessId))
     .innerJoin(clients, eq(clients.id, charges.clientId))
@@ -65,7 +77,7 @@ export async function listFollowUps(
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   const counted = await db
-    .select({ total: count() })
+    .select({ total: count(), newCount: count(sql`case when ${isNew} then 1 end`) })
     .from(charges)
     .innerJoin(businesses, eq(businesses.id, charges.businessId))
     .innerJoin(clients, eq(clients.id, charges.clientId))

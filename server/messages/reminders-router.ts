@@ -1,5 +1,4 @@
-import { anyPage } from '@shared/schemas/fields';
-import { byCharge, remindersPause } from '@shared/schemas/messages';
+import { byCharge, followUpPage, remindersPause } from '@shared/schemas/messages';
 import { ownerProcedure, router } from '../trpc';
 import { listFollowUps } from './follow-up';
 import { pauseReminders } from './pause';
@@ -22,5 +21,5 @@ export const remindersRouter = router({
     .mutation(({ ctx, input }) =>
       ctx.write(input.commandId, (write) => pauseReminders(write, input.chargeId, input.until)),
     ),
-  followUp: ownerProcedure.input(anyPage).query(({ ctx, input }) => listFollowUps(ctx, input)),
+  followUp: ownerProcedure.input(followUpPage).query(({ ctx, input }) => listFollowUps(ctx, input)),
 });

@@ -201,6 +201,23 @@ describe('what the professional sees and does', () => {
     });
   });
 
+  test('the follow-up list can add the charges just issued to clients without the app', async () => {
+    const { pro } = await owingClient(server);
+    server.setTime(march(1));
+    await marchCharge(pro, newPhone(), { name: 'Sem App' });
+    const listed = (input) => pro.api.reminders.followUp.query(input);
+    expect(await listed({})).toMatchObject({ total: 0, newCount: 0 });
+    expect(await listed({ includeNew: true })).toMatchObject({
+      total: 1,
+      newCount: 1,
+      items: [{ reason: 'noApp', client: { name: 'Sem App' } }],
+    });
+    server.setTime(march(5));
+    expect(await listed({ includeNew: true })).toMatchObject({ total: 0, newCount: 0 });
+    server.setTime(march(11));
+    expect(await listed({ includeNew: true })).toMatchObject({ total: 1, newCount: 0 });
+  });
+
   test("another business's charge does not exist", async () => {
     const { charge } = await owingClient(server);
     const { reminders } = (await server.professional()).api;

@@ -12,6 +12,9 @@ export const messagesRead = z.object({ ids: messageIds.optional() });
 
 export const deviceRegister = z.object({ installationId: fields.line(200), platform: z.enum(PLATFORMS) });
 
+/** `includeNew` adds the charges just issued to clients without the app. */
+export const followUpPage = z.object({ ...fields.paging, includeNew: z.boolean().optional() }).default({});
+
 export const byCharge = z.object({ chargeId: fields.id });
 
 /** `until` is the last day of the pause; null resumes. */

@@ -22,6 +22,7 @@ describeInBrowser('Cobranças', (world) => {
     await see(page, 'Janeiro ainda não terminou');
     await see(page, '1 aula × R$ 180,00');
     await issueAndSee(page, '2 cobranças emitidas: R$ 480,00');
+    await see(page, 'Envie 2 cobranças novas pelo WhatsApp');
     await press(page, 'Selecionar Ana Lima', 'checkbox');
     await press(page, 'Marcar como paga');
     await tile(page, /^Pago R\$\s300 1 cliente/i);
@@ -75,6 +76,20 @@ describeInBrowser('Cobranças', (world) => {
     await press(page, /0% recebido/);
     await press(page, /^fev 2027: cobrado R\$\s1\.040,00, recebido R\$\s500,00/);
     await tile(page, /Davi Melo 19 dias de atraso · sem app R\$\s540,00 Atrasada/);
+  });
+
+  test('the preview asks for a way to pay, and lets go of a session that did not happen', async () => {
+    const pro = await world.professional({ paymentInstructions: '' });
+    const { sessions } = await enrollPerSession(pro);
+    await world.setTime('2027-01-13T12:00:00Z');
+    const page = await world.open('/bill-all', { as: pro });
+    await see(page, 'as cobranças não dizem como pagar');
+    await press(page, /1 aula passada sem confirmação/);
+    await press(page, /^Ana Lima/, 'checkbox');
+    await press(page, 'Não aconteceu');
+    await press(page, 'Sim, cancelar');
+    await page.getByText('sem confirmação').waitFor({ state: 'detached' });
+    expect((await pro.api.appointments.get.query({ id: sessions[0].id })).status).toBe('cancelled');
   });
 
   test('the search keeps every key typed while its answers load', async () => {

@@ -40,6 +40,8 @@ describeInBrowser('what a client owes', (world) => {
     await press(page, 'Enviar comprovante');
     await sendFile(page, await pngFile());
     expect((await pro.api.receipts.queue.query({})).items).toMatchObject([{ expectedCents: 30_050 }]);
+    await see(page, 'Tudo enviado');
+    expect(await page.getByRole('button', { name: /trocar comprovante/ }).count()).toBe(1);
   });
 
   test('with no Pix key the instructions can be copied', async () => {

@@ -66,8 +66,15 @@ describeInBrowser(
       await press(page, `Enviar pelo WhatsApp a ${LONG_NAME}`);
       const link = new URL(await (await page.waitForFunction(() => window.opened)).jsonValue());
       expect(link.origin + link.pathname).toBe('https://wa.me/5511987654321');
-      for (const part of ['123.456,78', '02/01', 'pix@example.com', `${world.url}/charge/${charge.id}`])
+      for (const part of [
+        LONG_NAME,
+        '123.456,78',
+        '02/01',
+        'pix@example.com',
+        `${world.url}/charge/${charge.id}`,
+      ])
         expect(link.searchParams.get('text')).toContain(part);
+      await see(page, 'Conversa aberta');
     });
 
     test('the settings show the resulting dates and save', async () => {

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { SetupProgress } from '@/hooks/use-billing-overviews';
 import { router } from '@/lib/navigation';
 import type { Month } from '@shared/domain/calendar';
+import { PixKeyNotice } from '../pix-key-notice';
 
 /** Leads a new professional to the first charge. A step opens once the ones before it are done. */
 export function FirstSteps({ progress, month }: { progress: SetupProgress; month: Month }): ReactElement {
@@ -57,6 +58,7 @@ export function FirstSteps({ progress, month }: { progress: SetupProgress; month
           />
         ))}
       </RowGroup>
+      <PixKeyNotice />
     </View>
   );
 }

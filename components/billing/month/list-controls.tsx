@@ -60,7 +60,7 @@ export function ListControls({ counts, view, onChange }: ListControlsProps): Rea
       />
       {search === null && (
         <View className="-my-1 flex-row items-center gap-2">
-          <Text variant="meta" className="flex-1">
+          <Text variant="meta" className="flex-1 py-2">
             {canSelect ? t('billing.list.hint') : t('billing.charges', { count: counts[filter] })}
           </Text>
           <IconButton

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { useAttention } from '@/hooks/use-attention';
 import { router } from '@/lib/navigation';
 import type { Month } from '@shared/domain/calendar';
-
-/** On a narrower screen the two buttons stay side by side only without their icons. */
-const WIDTH_FOR_ICONS = 360;
+import { useRoomForIcons } from '../use-room-for-icons';
 
 export function MonthActions({ month }: { month: Month }): ReactElement {
   const { t } = useTranslation();
   const { toReviewCount } = useAttention();
-  const withIcons = useWindowDimensions().width >= WIDTH_FOR_ICONS;
+  const withIcons = useRoomForIcons();
   const next =
     toReviewCount > 0
       ? ({

@@ -78,7 +78,7 @@ export function MonthTotals({ summary, onFilter }: MonthTotalsProps): ReactEleme
           />
         </Touchable>
         {arrearsCents > 0 && (
-          <Touchable onPress={openDebtors} className="-mt-3 min-h-11 flex-row items-center gap-2 px-3">
+          <Touchable onPress={openDebtors} className="-mt-3 min-h-11 flex-row items-center gap-2 px-3 py-2">
             <Text variant="label" tone="error" className="flex-1">
               {arrears}
             </Text>

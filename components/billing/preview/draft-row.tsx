@@ -82,8 +82,8 @@ export const DraftRow = memo(function DraftRow({
               <Text
                 variant="row"
                 tone={edited.ticked ? 'default' : 'muted'}
-                numberOfLines={2}
-                className="shrink"
+                numberOfLines={3}
+                className="min-w-0 shrink"
               >
                 {name}
               </Text>
@@ -96,7 +96,7 @@ export const DraftRow = memo(function DraftRow({
               )}
             </Text>
           </Touchable>
-          <View className="min-w-[116px] max-w-full">
+          <View className="ml-auto min-w-[116px] max-w-full">
             {/* An unseen copy of the text sets the field's width, so that no digit is hidden at any text size. */}
             <NativeText
               aria-hidden
@@ -141,7 +141,7 @@ export const DraftRow = memo(function DraftRow({
           {proRataCents !== null && (
             <Touchable
               onPress={() => onEdit((before) => ({ ...before, amount: undefined, proRata: !prorated }))}
-              className="-mb-1.5 min-h-11 max-w-full justify-center self-start"
+              className="-my-1.5 min-h-11 max-w-full justify-center self-start"
             >
               <StatusChip
                 icon="calculator-outline"

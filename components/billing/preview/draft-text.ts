@@ -66,6 +66,8 @@ export function reasonChips(draft: Draft, month: Month, includedCount: number): 
       case 'newClient':
         return draft.amountCents > 0 ? [chip(t('billing.draft.newClient'), 'person-add-outline')] : [];
       case 'amountChanged': {
+        // What was carried already explains the difference.
+        if (draft.reasons.includes('carried')) return [];
         const previous = draft.previousCents ?? 0;
         const label = t('billing.draft.amountChanged', { amount: formatMoney(previous) });
         return [chip(label, draft.amountCents > previous ? 'trending-up' : 'trending-down')];

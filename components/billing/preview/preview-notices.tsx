@@ -4,6 +4,7 @@ import { Notice } from '@/components/ui/notice';
 import type { Preview } from '@/hooks/use-billing-preview';
 import type { Month } from '@shared/domain/calendar';
 import { capitalize, formatMonthNear, monthName } from '@shared/domain/date-format';
+import { PixKeyNotice } from '../pix-key-notice';
 
 interface PreviewNoticesProps {
   preview: Preview;
@@ -18,6 +19,7 @@ export function PreviewNotices({ preview, onReview, onOpenMonth }: PreviewNotice
   const [neverBilled, ...laterOnes] = preview.neverBilledMonths;
   return (
     <>
+      {preview.drafts.length > 0 && <PixKeyNotice onlyIfUnpayable />}
       {unconfirmed.length > 0 && (
         <Notice
           tone="warning"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Checkbox, CheckMark } from '@/components/ui/checkbox';
+import { confirm } from '@/components/ui/confirm';
 import { List } from '@/components/ui/list';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -14,6 +15,8 @@ import { asApiError } from '@/lib/api';
 import { formatMoney } from '@shared/domain/money';
 import { formatWhen } from '@shared/domain/session-format';
 import { factLine } from '../charge-text';
+
+type Outcome = 'done' | 'missed';
 
 interface UnconfirmedSheetProps {
   sessions: Preview['unconfirmed'];
@@ -27,7 +30,7 @@ export function UnconfirmedSheet({ sessions, onSettled, onClose }: UnconfirmedSh
   const { timeZone } = useBusiness();
   const settle = useSettleSessions();
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
-  const [saving, setSaving] = useState(false);
+  const [saving, setSaving] = useState<Outcome>();
   const [failure, setFailure] = useState<string>();
 
   function toggle(id: string): void {
@@ -36,16 +39,28 @@ export function UnconfirmedSheet({ sessions, onSettled, onClose }: UnconfirmedSh
     setTicked(next);
   }
 
-  async function save(): Promise<void> {
-    setSaving(true);
+  async function save(outcome: Outcome): Promise<void> {
+    setSaving(outcome);
+    setFailure(undefined);
     try {
-      await settle({ ids: [...ticked] });
+      await settle({ ids: [...ticked], missed: outcome === 'missed' });
       await onSettled();
       onClose();
     } catch (error) {
       setFailure(asApiError(error).message);
-      setSaving(false);
+      setSaving(undefined);
     }
+  }
+
+  async function askToCancel(): Promise<void> {
+    const sure = await confirm({
+      title: t('billing.unconfirmed.missedTitle', { count: ticked.size }),
+      message: t('billing.unconfirmed.missedMessage'),
+      confirmLabel: t('billing.unconfirmed.missedConfirm'),
+      cancelLabel: t('common.back'),
+      destructive: true,
+    });
+    if (sure) await save('missed');
   }
 
   return (
@@ -58,9 +73,17 @@ export function UnconfirmedSheet({ sessions, onSettled, onClose }: UnconfirmedSh
           {failure ? <Notice tone="error" title={failure} /> : null}
           <Button
             label={t('billing.unconfirmed.settle', { count: ticked.size })}
-            disabled={ticked.size === 0}
-            loading={saving}
-            onPress={save}
+            disabled={ticked.size === 0 || saving === 'missed'}
+            loading={saving === 'done'}
+            onPress={() => save('done')}
+          />
+          <Button
+            small
+            variant="ghostDanger"
+            label={t('billing.unconfirmed.missed', { count: ticked.size })}
+            disabled={ticked.size === 0 || saving === 'done'}
+            loading={saving === 'missed'}
+            onPress={askToCancel}
           />
         </>
       }

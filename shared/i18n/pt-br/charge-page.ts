@@ -34,7 +34,9 @@ export const chargePage = {
     hint: 'Ela sai dos totais e dos lembretes, e o cliente vê o motivo.',
     reason: 'Motivo',
     waive: 'Dispensar os itens de vez',
-    waiveHint: 'Sem marcar, as mensalidades e aulas desta cobrança voltam a aparecer para cobrar.',
+    waiveHint: 'Marque se o cliente não deve mais pagar por eles.',
+    billedAgain: 'As mensalidades e aulas desta cobrança voltam no próximo “Cobrar todos”.',
+    waived: 'As mensalidades e aulas desta cobrança nunca mais serão cobradas.',
     done: 'Cobrança cancelada.',
   },
   edit: {

@@ -36,7 +36,7 @@ export const messages = {
     copied: 'Mensagem copiada',
     failed: 'Não foi possível compartilhar. Tente de novo.',
     greeting:
-      'Olá! Aqui é {{business}}. A cobrança de {{month}} tem {{amount}} em aberto, com vencimento em {{due}}.',
+      'Olá! Aqui é {{business}}. A cobrança de {{month}} ({{name}}) tem {{amount}} em aberto, com vencimento em {{due}}.',
     pix: 'Pix copia e cola:',
     link: 'Para ver os detalhes e enviar o comprovante, entre com o seu celular:',
   },
@@ -60,13 +60,17 @@ export const messages = {
     resume: 'Retomar',
   },
   followUp: {
-    title: 'Fale pessoalmente',
-    intro: 'Cobranças atrasadas que os lembretes automáticos não alcançam.',
+    title: 'Lembrar quem deve',
+    intro:
+      'Os avisos automáticos não resolvem estas cobranças. A mensagem já vai pronta, com o valor e como pagar.',
     banner_one: '{{count}} cobrança atrasada pede uma mensagem sua',
     banner_other: '{{count}} cobranças atrasadas pedem uma mensagem sua',
+    bannerNew_one: 'Envie {{count}} cobrança nova pelo WhatsApp',
+    bannerNew_other: 'Envie {{count}} cobranças novas pelo WhatsApp',
+    bannerNewHint: 'Quem não usa o app não foi avisado.',
+    opened: 'Conversa aberta',
     empty: 'Ninguém precisa de uma mensagem sua',
     emptyHint: 'Quem atrasar e não for alcançado pelos lembretes aparece aqui.',
-    subtitle: '{{amount}} · venceu em {{due}}',
     reason: { noApp: 'Sem app', undelivered: 'Lembrete não chegou', usedUp: 'Lembretes esgotados' },
   },
   settings: {
