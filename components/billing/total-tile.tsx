@@ -18,7 +18,7 @@ interface TotalTileProps {
 
 /** Tiles share a wrapping row: one whose amount does not fit takes a line of its own, and is never cut. */
 export function TotalTile({ label, cents, detail, tone, compact, onPress }: TotalTileProps): ReactElement {
-  const look = cx('min-w-[30%] grow gap-0.5 rounded-card p-2.5', TONES[tone].tint);
+  const look = cx('min-w-[25%] grow gap-0.5 rounded-card p-2.5', TONES[tone].tint);
   const content = (
     <>
       <Text variant="meta" weight="bold" tone={tone} className="uppercase">

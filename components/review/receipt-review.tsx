@@ -9,7 +9,6 @@ import { RejectSheet } from '@/components/receipts/reject-sheet';
 import { StackScreen } from '@/components/shell/stack-screen';
 import { Avatar } from '@/components/ui/avatar';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import type { QueueItem } from '@/hooks/use-review-queue';
 import { useToday } from '@/hooks/use-today';
@@ -52,7 +51,8 @@ function ExpectedRow({ item: { charges, expectedCents } }: { item: QueueItem }):
 
 interface ReceiptReviewProps {
   item: QueueItem;
-  replaced: boolean;
+  /** Why this may not be the receipt that the user expects. */
+  notice: ReactNode;
   headerActions: ReactNode;
   onApprove: (approval: Approval) => Promise<void>;
   onReject: (reason: string) => Promise<void>;
@@ -61,7 +61,7 @@ interface ReceiptReviewProps {
 /** One receipt beside what was expected. Mounted anew for each, so nothing typed carries over. */
 export function ReceiptReview({
   item,
-  replaced,
+  notice,
   headerActions,
   onApprove,
   onReject,
@@ -116,7 +116,7 @@ export function ReceiptReview({
       }
     >
       <ExpectedRow item={item} />
-      {replaced && <Notice tone="warning" icon="swap-horizontal" title={t('receipts.review.replaced')} />}
+      {notice}
       <View className="grow gap-3 md:flex-row">
         <ReceiptPreview
           receipt={item}

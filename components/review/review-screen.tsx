@@ -4,6 +4,7 @@ import { studentsOf } from '@/components/billing/charge-titles';
 import { StackScreen } from '@/components/shell/stack-screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
 import { QueryState } from '@/components/ui/query-state';
 import { Text } from '@/components/ui/text';
 import { useChargeCommands } from '@/hooks/use-charge';
@@ -62,12 +63,27 @@ export function ReviewScreen({ startChargeId }: { startChargeId?: string }): Rea
     );
   }
 
+  const openedAnother =
+    startChargeId !== undefined && number === 1 && !current.charges.some(({ id }) => id === startChargeId);
   const name = studentsOf(current.charges);
   return (
     <ReceiptReview
       key={[current.id, ...current.charges.map(({ balanceCents }) => balanceCents)].join()}
       item={current}
-      replaced={replaced}
+      notice={
+        replaced ? (
+          <Notice tone="warning" icon="swap-horizontal" title={t('receipts.review.replaced')} />
+        ) : (
+          openedAnother && (
+            <Notice
+              tone="warning"
+              title={t('receipts.review.gone')}
+              detail={t('receipts.review.goneHint')}
+              onPress={() => router.push(`/charge/${startChargeId}`)}
+            />
+          )
+        )
+      }
       headerActions={
         <>
           <Text variant="meta" tabular>

@@ -83,10 +83,10 @@ describeInBrowser('Cobranças', (world) => {
     const { sessions } = await enrollPerSession(pro);
     await world.setTime('2027-01-13T12:00:00Z');
     const page = await world.open('/bill-all', { as: pro });
-    await see(page, 'as cobranças não dizem como pagar');
+    await see(page, 'As cobranças não dizem como pagar');
     await press(page, /1 aula passada sem confirmação/);
     await press(page, /^Ana Lima/, 'checkbox');
-    await press(page, 'Não aconteceu');
+    await press(page, 'Cancelar 1 que não aconteceu');
     await press(page, 'Sim, cancelar');
     await page.getByText('sem confirmação').waitFor({ state: 'detached' });
     expect((await pro.api.appointments.get.query({ id: sessions[0].id })).status).toBe('cancelled');

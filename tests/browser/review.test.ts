@@ -95,6 +95,15 @@ describeInBrowser('reviewing receipts', (world) => {
     expect(await states(pro, ids)).toEqual([['underReview', 20_000]]);
   });
 
+  test('an old link to a decided receipt says that the one on screen is another', async () => {
+    const { pro, client, ids } = await owingFamily(world, { students: { Bia: 20_000, Caio: 20_000 } });
+    for (const id of ids) await client.upload([id], await pngFile());
+    await pro.api.charges.markPaid.mutate({ id: ids[0] });
+    const page = await world.open(`/review?chargeId=${ids[0]}`, { as: pro });
+    await press(page, /Este é outro comprovante/);
+    await page.waitForURL(`/charge/${ids[0]}`);
+  });
+
   test('every page of a PDF is drawn, and its read amount does not replace what is expected', async () => {
     const { pro, client, ids } = await owingFamily(world);
     await client.upload(ids, await pdfFile(receiptLines({ amount: '180,00' }), ['Segunda'], ['Terceira']));

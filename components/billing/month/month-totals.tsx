@@ -20,7 +20,9 @@ const TILES = [
 ] as const;
 
 /** Screen width that each character of the three large figures needs, margins included. */
-const WIDTH_PER_CHARACTER = 15;
+const WIDTH_PER_CHARACTER = 15.5;
+/** A tile with a short figure is still as wide as its label. */
+const MIN_CHARACTERS = 7;
 
 interface MonthTotalsProps {
   summary: MonthSummary;
@@ -36,7 +38,9 @@ export function MonthTotals({ summary, onFilter }: MonthTotalsProps): ReactEleme
   if (counts.all === 0)
     return arrearsCents > 0 ? <Notice tone="error" title={arrears} onPress={openDebtors} /> : null;
 
-  const characters = Object.values(totals).map(formatMoneyShort).join('').length;
+  const characters = Object.values(totals)
+    .map((cents) => formatMoneyShort(cents).padEnd(MIN_CHARACTERS))
+    .join('').length;
   // Rounded down, so that 100% means that nothing is missing.
   const percent = Math.floor((100 * totals.paidCents) / billedCents);
   return (

@@ -64,19 +64,19 @@ export const DraftRow = memo(function DraftRow({
 
   return (
     <Card flush>
-      <View className="flex-row items-center py-2.5 pr-3">
-        <Checkbox
-          hideLabel
-          label={t('billing.draft.tick', { name })}
-          checked={edited.ticked}
-          disabled={edited.amountCents === 0}
-          onChange={(ticked) => onEdit((before) => ({ ...before, unticked: !ticked }))}
-        />
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 px-3 py-2.5">
+        <View className="-ml-3 shrink grow basis-[8.75rem] flex-row items-center">
+          <Checkbox
+            hideLabel
+            label={t('billing.draft.tick', { name })}
+            checked={edited.ticked}
+            disabled={edited.amountCents === 0}
+            onChange={(ticked) => onEdit((before) => ({ ...before, unticked: !ticked }))}
+          />
           <Touchable
             aria-expanded={opened}
             onPress={toggleOpen}
-            className="min-h-11 shrink grow basis-[6rem] justify-center gap-0.5"
+            className="min-h-11 flex-1 justify-center gap-0.5"
           >
             <View className="flex-row items-center gap-1">
               <Text
@@ -96,25 +96,25 @@ export const DraftRow = memo(function DraftRow({
               )}
             </Text>
           </Touchable>
-          <View className="ml-auto min-w-[116px] max-w-full">
-            {/* An unseen copy of the text sets the field's width, so that no digit is hidden at any text size. */}
-            <NativeText
-              aria-hidden
-              numberOfLines={1}
-              maxFontSizeMultiplier={2}
-              className="h-0 px-4 font-semibold text-[1rem] opacity-0"
-            >
-              {edited.amountText}
-            </NativeText>
-            <MoneyInput
-              hideLabel
-              label={t('billing.draft.amount', { name })}
-              inputClassName="text-right font-semibold"
-              aria-invalid={Boolean(edited.amountError)}
-              value={edited.amountText}
-              onChangeText={(amount) => onEdit((before) => ({ ...before, amount }))}
-            />
-          </View>
+        </View>
+        <View className="ml-auto min-w-[116px] max-w-full">
+          {/* An unseen copy of the text sets the field's width, so that no digit is hidden at any text size. */}
+          <NativeText
+            aria-hidden
+            numberOfLines={1}
+            maxFontSizeMultiplier={2}
+            className="h-0 px-4 font-semibold text-[1rem] opacity-0"
+          >
+            {edited.amountText}
+          </NativeText>
+          <MoneyInput
+            hideLabel
+            label={t('billing.draft.amount', { name })}
+            inputClassName="text-right font-semibold"
+            aria-invalid={Boolean(edited.amountError)}
+            value={edited.amountText}
+            onChangeText={(amount) => onEdit((before) => ({ ...before, amount }))}
+          />
         </View>
       </View>
       {(error || leftOut || chips.length > 0 || proRataCents !== null) && (

@@ -129,6 +129,8 @@ export const receipts = {
     done: 'Tudo conferido',
     doneHint: 'Nenhum comprovante aguarda você. Avisamos quando chegar o próximo.',
     toBilling: 'Ver cobranças',
+    gone: 'Este é outro comprovante',
+    goneHint: 'O que você abriu já foi conferido ou retirado.',
     replaced: 'Este comprovante acabou de mudar. Confira de novo antes de decidir.',
   },
   hints: {
