@@ -10,6 +10,7 @@ import { StatusChip } from '@/components/ui/status-chip';
 import { Text } from '@/components/ui/text';
 import { useDebtors, type Debtor } from '@/hooks/use-billing-overviews';
 import { useToday } from '@/hooks/use-today';
+import { itemsOf } from '@/lib/api/paging';
 import { router } from '@/lib/navigation';
 import { daysBetween } from '@shared/domain/calendar';
 import { formatDayRelative, formatMonthNear } from '@shared/domain/date-format';
@@ -61,13 +62,12 @@ function DebtorRow({ debtor }: { debtor: Debtor }): ReactElement {
 export function DebtorsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useDebtors();
-  const pages = query.data?.pages ?? [];
-  const [summary] = pages;
+  const summary = query.data?.pages[0];
   return (
     <StackScreen title={t('billing.debtors.title')} backTo="/billing" scroll={false}>
       <PagedList
         query={query}
-        items={pages.flatMap((page) => page.items)}
+        items={itemsOf(query.data)}
         keyOf={(debtor) => debtor.clientId}
         renderItem={(debtor) => <DebtorRow debtor={debtor} />}
         empty={

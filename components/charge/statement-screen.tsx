@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { useStatement } from '@/hooks/use-statement';
+import { itemsOf } from '@/lib/api/paging';
 
 export function StatementScreen({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function StatementScreen({ clientId }: { clientId: string }): ReactElemen
     <StackScreen title={t('chargePage.statementPage.title')} scroll={false}>
       <PagedList
         query={query}
-        items={query.data?.pages.flatMap((page) => page.items) ?? []}
+        items={itemsOf(query.data)}
         keyOf={(charge) => charge.id}
         renderItem={(charge) => <ChargeRow byMonth charge={charge} />}
         empty={<EmptyState icon="wallet-outline" title={t('chargePage.statementPage.empty')} />}

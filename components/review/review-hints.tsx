@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shownName } from '@/components/billing/charge-text';
 import { Notice } from '@/components/ui/notice';
+import { useOnline } from '@/hooks/use-online';
 import type { QueueItem } from '@/hooks/use-review-queue';
 import { useToday } from '@/hooks/use-today';
 import { router } from '@/lib/navigation';
@@ -20,9 +21,12 @@ function AmountHint({
   item: { hints, reading, expectedCents },
   typedCents,
   onUseAmount,
-}: ReviewHintsProps): ReactElement {
+}: ReviewHintsProps): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
+  const online = useOnline();
+  // Offline, no reading is on its way.
+  if (!reading && !online) return null;
   const cents = reading?.amountCents ?? null;
   if (!reading || cents === null) {
     const state = reading ? 'unread' : 'reading';

@@ -104,4 +104,13 @@ describeInBrowser('the preview', (world) => {
     await issueAndSee(page, '1 cobrança emitida: R$ 300,00');
     await see(page, 'jan 2027');
   });
+
+  test('a six-figure amount keeps its last digit in large text on a narrow phone', async () => {
+    const pro = await world.professional();
+    await enroll(pro, { amountCents: 12_345_678 });
+    const page = await world.open('/bill-all', { as: pro, viewport: { width: 320, height: 640 } });
+    await page.addStyleTag({ content: 'html { font-size: 200% }' });
+    const hiddenWidth = (input) => document.fonts.ready.then(() => input.scrollWidth - input.clientWidth);
+    expect(await amountField(page, 'Ana Lima').evaluate(hiddenWidth)).toBe(0);
+  });
 });
