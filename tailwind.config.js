@@ -23,7 +23,7 @@ module.exports = {
   content: ['./{app,components}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   // On phones each weight is a font family of its own, so `font-bold` names a family.
-  corePlugins: { fontWeight: false },
+  corePlugins: { fontWeight: false, flexBasis: forWeb },
   theme: {
     colors: { ...mapValues(colors, (_, name) => `var(--color-${name})`), ...fixedColors },
     // Text grows with the reader's setting and spacing does not, in browsers as on phones.
@@ -50,6 +50,8 @@ module.exports = {
       '4xl': type(32, 40),
     },
     extend: {
+      keyframes: { rise: { from: { transform: 'translateY(48px)' } } },
+      animation: { rise: 'rise 200ms ease-out' },
       borderRadius: { chip: '8px', control: '12px', card: '16px', pill: '20px' },
       maxWidth: { content: '960px', form: '640px' },
     },
@@ -61,5 +63,13 @@ module.exports = {
         '@media (prefers-color-scheme: dark)': { ':root': variables('dark') },
       }),
     ),
+    // A basis in rem makes a row wrap once the text is large. A phone's rem is fixed, so there it is scaled.
+    plugin(({ matchUtilities, theme }) => {
+      const basis = (size) => ({
+        'flex-basis': size.endsWith('rem') ? `fontScale(${parseFloat(size) * 16})` : size,
+        'max-width': '100%',
+      });
+      if (!forWeb) matchUtilities({ basis }, { values: theme('flexBasis') });
+    }),
   ],
 };

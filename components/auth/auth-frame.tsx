@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Text as PlainText, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '@/components/shell/browser-page';
 import { Icon } from '@/components/ui/icon';
 import { KeyboardScroll } from '@/components/ui/keyboard-scroll';
 import { Text } from '@/components/ui/text';
@@ -13,6 +14,7 @@ import { fixedColors } from '@/theme.config';
 export function AuthFrame({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  usePageTitle(title);
   return (
     <View role="main" className="flex-1 bg-forest-top" style={{ paddingTop: top, paddingBottom: bottom }}>
       <StatusBar style="light" />

@@ -1,4 +1,4 @@
-import type { SelectOption } from '@/components/ui/select';
+import type { SelectOption } from '@/components/ui/option-sheet';
 import { DEFAULT_TIME_ZONE, isTimeZone } from '@shared/domain/zone';
 import { zones } from '@shared/i18n/pt-br/zones';
 

@@ -5,7 +5,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { PagedSection } from '@/components/ui/paged-section';
 import { useClientCharges } from '@/hooks/use-clients';
-import { useOverlay } from '@/hooks/use-overlay';
 import { router } from '@/lib/navigation';
 import { formatMoney } from '@shared/domain/money';
 
@@ -28,7 +27,6 @@ export function ClientBalance({ clientId }: { clientId: string }): ReactElement 
 export function ClientCharges({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useClientCharges(clientId);
-  const overlay = useOverlay();
   const charges = query.data?.items ?? [];
   return (
     <>
@@ -42,7 +40,7 @@ export function ClientCharges({ clientId }: { clientId: string }): ReactElement 
         }}
       >
         {charges.map((charge) => (
-          <ChargeRow key={charge.id} byMonth charge={overlay.charge(charge)} />
+          <ChargeRow key={charge.id} byMonth charge={charge} />
         ))}
       </PagedSection>
       {charges.length > 0 && (

@@ -31,14 +31,14 @@ function Summary({ name, phone, dueDay, note, linkedUserId }: Client): ReactElem
         subtitle={
           dueDay ? `${formatPhone(phone)}\n${t('clients.page.dueDay', { day: dueDay })}` : formatPhone(phone)
         }
-        trailing={
-          <StatusChip
-            icon="phone-portrait-outline"
-            tone={linkedUserId ? 'success' : 'muted'}
-            label={t(linkedUserId ? 'clients.page.linked' : 'clients.page.unlinked')}
-          />
-        }
-      />
+      >
+        <StatusChip
+          icon="phone-portrait-outline"
+          tone={linkedUserId ? 'success' : 'muted'}
+          label={t(linkedUserId ? 'clients.page.linked' : 'clients.page.unlinked')}
+          className="mt-1 self-start"
+        />
+      </ListRow>
       <ContactActions phone={phone} />
       {note ? (
         <Text selectable className="border-t border-border p-3">

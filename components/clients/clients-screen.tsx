@@ -44,6 +44,7 @@ export function ClientsScreen(): ReactElement {
   const query = useClientList({ search, archived });
   const counts = query.data?.counts;
   const hasArchived = archived || (counts?.archived ?? 0) > 0;
+  const hasNobody = !search && !hasArchived && !query.isPlaceholderData && query.data?.items.length === 0;
 
   return (
     <TabScreen
@@ -63,7 +64,9 @@ export function ClientsScreen(): ReactElement {
         renderItem={(client) => <ClientRow {...client} />}
         header={
           <>
-            <SearchField label={t('clients.list.search')} value={search} onChange={setSearch} />
+            {!hasNobody && (
+              <SearchField label={t('clients.list.search')} value={search} onChange={setSearch} />
+            )}
             {hasArchived && <ArchiveFilter archived={archived} onChange={setArchived} counts={counts} />}
           </>
         }

@@ -32,16 +32,16 @@ export function ProfessionalsSection(): ReactElement | null {
           key={each.clientId}
           title={each.businessName}
           subtitle={`${each.professionalName}\n${formatPhone(each.professionalPhone)}\n${t('clients.professionals.knownAs', { name: each.clientName })}`}
-          trailing={
-            <Button
-              small
-              variant="ghostDanger"
-              label={notMe}
-              aria-label={`${notMe}: ${each.clientName}, ${each.businessName}`}
-              onPress={() => disownAfterAsking(each)}
-            />
-          }
-        />
+        >
+          <Button
+            small
+            className="-mb-2 -ml-[13px] self-start"
+            variant="ghostDanger"
+            label={notMe}
+            aria-label={`${notMe}: ${each.clientName}, ${each.businessName}`}
+            onPress={() => disownAfterAsking(each)}
+          />
+        </ListRow>
       ))}
     </View>
   );

@@ -6,23 +6,29 @@ import { useOnline } from '@/hooks/use-online';
 import { useProblems, useUnsentCount } from '@/hooks/use-outbox';
 import { ProblemsSheet } from './problems-sheet';
 
-/** Says that the screen shows saved data, and keeps refused changes in sight until they are dismissed. */
-export function OfflineBanner(): ReactElement | null {
+interface OfflineBannerProps {
+  /** What the screen holds. With nothing saved, the screen itself says that there is no connection. */
+  content: 'saved' | 'form' | 'nothing';
+}
+
+/** Says what being offline means here, and keeps refused changes in sight until they are dismissed. */
+export function OfflineBanner({ content }: OfflineBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const online = useOnline();
   const unsent = useUnsentCount();
   const problems = useProblems();
   const [reviewing, setReviewing] = useState(false);
   if (reviewing && problems.length === 0) setReviewing(false);
-  if (online && problems.length === 0) return null;
+  const warns = !online && (content !== 'nothing' || unsent > 0);
+  if (!warns && problems.length === 0) return null;
 
   return (
     <View aria-live="polite" className="gap-2 pb-2">
-      {!online && (
+      {warns && (
         <Notice
           tone="warning"
           icon="cloud-offline-outline"
-          title={t('offline.banner')}
+          title={t(`offline.banner.${content}`)}
           detail={unsent > 0 ? t('offline.unsent', { count: unsent }) : undefined}
         />
       )}

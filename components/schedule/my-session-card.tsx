@@ -53,11 +53,14 @@ export function MySessionCard({ session, now, nameAttendee }: MySessionCardProps
         cancelledBy ? `${businessName} · ${t(`schedule.mine.cancelledBy.${cancelledBy}`)}` : businessName
       }
     >
-      <Text
-        selectable
-        variant="meta"
-        className="-mt-2.5"
-      >{`${professionalName} · ${formatPhone(professionalPhone)}`}</Text>
+      <View className="-mt-2.5 flex-row flex-wrap gap-x-2">
+        <Text variant="meta" numberOfLines={1}>
+          {professionalName}
+        </Text>
+        <Text selectable variant="meta">
+          {formatPhone(professionalPhone)}
+        </Text>
+      </View>
       {moveObstacle !== 'status' && (
         <View className="flex-row flex-wrap gap-2">
           {button('confirm', 'tinted')}

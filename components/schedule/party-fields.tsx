@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
@@ -47,7 +47,8 @@ export function ClientField({ disabled }: { disabled?: boolean }): ReactElement 
         label: name,
         detail: formatPhone(phone),
       }))}
-      remote={{ query, search, onSearch: setSearch }}
+      query={query}
+      onSearch={setSearch}
       footer={(close) => (
         <AddButton label={t('schedule.fields.addClient')} form="/client-form" close={close} />
       )}
@@ -64,14 +65,24 @@ interface ServiceFieldProps {
 export function ServiceField({ valueLabel, onPick }: ServiceFieldProps): ReactElement {
   const { t } = useTranslation();
   const form = useFormContext<Parties>();
-  const { data, error } = useServices();
-  const services = data?.items ?? [];
+  const query = useServices();
+  const services = query.data?.items ?? [];
+
+  // The only service there is needs no choosing, and leaving the form after this discards nothing.
+  const only = services.length === 1 ? services[0] : undefined;
+  const { getValues, resetField } = form;
+  useEffect(() => {
+    if (!only || getValues('serviceId')) return;
+    resetField('serviceId', { defaultValue: only.id });
+    onPick?.(only);
+  }, [only, getValues, resetField, onPick]);
+
   return (
     <SelectField
       form={form}
       name="serviceId"
       label={t('schedule.fields.service')}
-      hint={data ? undefined : error?.message}
+      query={query}
       valueLabel={valueLabel}
       options={services.map(({ id, name, durationMin, priceCents }) => ({
         value: id,

@@ -47,7 +47,7 @@ export function NoteField({ appointment }: { appointment: AgendaItem }): ReactEl
         value={note.text}
         onChangeText={note.type}
         onBlur={note.finish}
-        inputClassName="h-40"
+        inputClassName="h-40 web:h-[10rem]"
       />
       {note.error && (
         <Button small variant="secondary" label={t('schedule.detail.saveAgain')} onPress={note.finish} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Segmented } from '@/components/ui/segmented';
+import { useAttention } from '@/hooks/use-attention';
 import { useUnreadCount } from '@/hooks/use-messages';
 import { useSession } from '@/hooks/use-session';
 import { haptics } from '@/lib/device/haptics';
@@ -15,6 +16,9 @@ export function ModeBar(): ReactElement {
   const { t } = useTranslation();
   const { mode, hasBusiness } = useSession();
   const unread = useUnreadCount();
+  const { toReviewCount, owedCount } = useAttention();
+  // The current side's count is on its tab.
+  const waiting = mode === 'pro' ? { pro: 0, client: owedCount } : { pro: toReviewCount, client: 0 };
 
   function switchTo(next: Mode): void {
     if (next === mode) return;
@@ -27,7 +31,7 @@ export function ModeBar(): ReactElement {
     <View className="flex-row items-center justify-between gap-2">
       <Segmented
         label={t('common.mode.label')}
-        options={MODES.map((value) => ({ value, label: t(`common.mode.${value}`) }))}
+        options={MODES.map((value) => ({ value, label: t(`common.mode.${value}`), count: waiting[value] }))}
         value={mode}
         onChange={switchTo}
       />

@@ -1,11 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/offline/offline-banner';
 import { cx } from '@/components/ui/cx';
 import { KeyboardScroll } from '@/components/ui/keyboard-scroll';
+import { NothingSavedContext } from '@/components/ui/offline-state';
+import { usePageTitle } from './browser-page';
 
 export interface ScreenProps {
+  title: string;
   /** False when the content is a List or PagedList, which scrolls and pads itself. */
   scroll?: boolean;
   /** Stays in sight under the content, above the keyboard. */
@@ -18,19 +21,25 @@ interface FrameProps extends ScreenProps {
   column: string;
   /** The tab bar already keeps clear of the home bar. */
   aboveTabs?: boolean;
+  /** A form, which is of no use without a connection. */
+  needsConnection?: boolean;
 }
 
 /** What every screen shares: safe areas, the keyboard, the content column and the footer. */
 export function Screen({
+  title,
   header,
   column,
   aboveTabs,
+  needsConnection,
   scroll = true,
   footer,
   children,
 }: FrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottom = aboveTabs ? 0 : insets.bottom;
+  const [nothingSaved, setNothingSaved] = useState(false);
+  usePageTitle(title);
   return (
     // Edge-to-edge Android does not resize for the keyboard, so it pads as iOS does.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} className="flex-1">
@@ -46,14 +55,16 @@ export function Screen({
       >
         <View className={column}>
           {header}
-          <OfflineBanner />
+          <OfflineBanner content={nothingSaved ? 'nothing' : needsConnection ? 'form' : 'saved'} />
         </View>
         <View className="flex-1">
-          {scroll ? (
-            <KeyboardScroll className={cx(column, 'grow gap-3 pb-6 pt-1')}>{children}</KeyboardScroll>
-          ) : (
-            children
-          )}
+          <NothingSavedContext value={setNothingSaved}>
+            {scroll ? (
+              <KeyboardScroll className={cx(column, 'grow gap-3 pb-6 pt-1')}>{children}</KeyboardScroll>
+            ) : (
+              children
+            )}
+          </NothingSavedContext>
         </View>
         {footer ? (
           <View className="border-t border-border bg-card" style={{ paddingBottom: bottom }}>

@@ -8,7 +8,6 @@ import { goBack, type Href } from '@/lib/navigation';
 import { Screen, type ScreenProps } from './screen';
 
 export interface StackScreenProps extends ScreenProps {
-  title: string;
   actions?: ReactNode;
   /** Where back leads when the screen was opened by a link or a reload. */
   backTo?: Href;
@@ -21,6 +20,8 @@ export function StackScreen({ title, actions, backTo, modal, ...screen }: StackS
   return (
     <Screen
       {...screen}
+      title={title}
+      needsConnection={modal}
       column={modal ? FORM_COLUMN : COLUMN}
       header={
         <View className="flex-row flex-wrap items-center gap-x-1 pb-2 pt-3">
@@ -35,7 +36,7 @@ export function StackScreen({ title, actions, backTo, modal, ...screen }: StackS
             role="heading"
             variant="heading"
             numberOfLines={2}
-            className="min-w-0 shrink grow basis-[5rem]"
+            className="min-w-0 shrink grow basis-[6.5rem]"
           >
             {title}
           </Text>

@@ -6,7 +6,6 @@ import { ModeBar } from './mode-bar';
 import { Screen, type ScreenProps } from './screen';
 
 interface TabScreenProps extends ScreenProps {
-  title: string;
   subtitle?: string;
   /** Round IconButtons, the main one filled. */
   actions?: ReactNode;
@@ -16,12 +15,13 @@ export function TabScreen({ title, subtitle, actions, ...screen }: TabScreenProp
   return (
     <Screen
       {...screen}
+      title={title}
       aboveTabs
       column={COLUMN}
       header={
         <View className="gap-2 pb-2 pt-3">
           <ModeBar />
-          <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-2">
+          <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-2">
             <View className="shrink">
               <Text role="heading" variant="title">
                 {title}

@@ -10,7 +10,7 @@ export function CheckMark({ checked }: { checked: boolean }): ReactElement {
   return (
     <View
       className={cx(
-        'h-[22px] w-[22px] items-center justify-center rounded-md border-2',
+        'h-[22px] w-[22px] items-center justify-center rounded-[6px] border-2',
         checked ? 'border-primary bg-primary' : 'border-field',
       )}
     >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { cx } from './cx';
-import type { ChoiceProps, Option } from './option';
+import type { ChoiceProps } from './option';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -10,7 +10,7 @@ export function FilterPills<Value extends string | number>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value, Option<Value> & { count?: number }>): ReactElement {
+}: ChoiceProps<Value>): ReactElement {
   return (
     <ScrollView
       horizontal

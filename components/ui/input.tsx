@@ -48,7 +48,7 @@ export function Input({
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={cx(
             'w-0 flex-1 px-3 py-2.5 font-normal text-[1rem] text-ink',
-            props.multiline ? 'min-h-24' : 'min-h-11',
+            props.multiline ? 'min-h-24 web:min-h-[6rem]' : 'min-h-11',
             inputClassName,
           )}
           onFocus={(event) => {

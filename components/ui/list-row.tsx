@@ -25,6 +25,8 @@ export interface ListRowProps extends Pick<
   bare?: boolean;
   onPress?: () => void;
   className?: string;
+  /** Under the subtitle. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -39,6 +41,7 @@ export function ListRow({
   chevron = Boolean(onPress) && !trailing,
   bare,
   className,
+  children,
   ...pressable
 }: ListRowProps): ReactElement {
   const look = cx(
@@ -59,6 +62,7 @@ export function ListRow({
               {title}
             </Text>
             {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+            {children}
           </View>
           {trailing ? <View className="ml-auto max-w-full items-end gap-1">{trailing}</View> : null}
         </View>

@@ -40,23 +40,25 @@ export function Notice({
   );
   const content = (
     <>
-      <Icon name={icon} size={18} tone={tone} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-        <View className="shrink grow basis-[9rem]">
-          <Text variant="label" tone={tone}>
-            {title}
-          </Text>
-          {detail ? (
-            <Text variant="label" weight="normal" tone={tone}>
-              {detail}
+        <Icon name={icon} size={18} tone={tone} />
+        <View className="shrink grow basis-[6.25rem] flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+          <View className="shrink grow basis-[9rem]">
+            <Text variant="label" tone={tone}>
+              {title}
+            </Text>
+            {detail ? (
+              <Text variant="label" weight="normal" tone={tone}>
+                {detail}
+              </Text>
+            ) : null}
+          </View>
+          {actionLabel ? (
+            <Text variant="label" weight="bold" tone={tone}>
+              {actionLabel}
             </Text>
           ) : null}
         </View>
-        {actionLabel ? (
-          <Text variant="label" weight="bold" tone={tone}>
-            {actionLabel}
-          </Text>
-        ) : null}
       </View>
       {onPress && !actionLabel && <Icon name="chevron-forward" size={16} tone={tone} />}
     </>

@@ -1,13 +1,14 @@
 export interface Option<Value> {
   value: Value;
   label: string;
+  count?: number;
 }
 
 /** The props of a control that picks one of a few options. */
-export interface ChoiceProps<Value, Item = Option<Value>> {
+export interface ChoiceProps<Value> {
   /** Names the group for screen readers. */
   label: string;
-  options: readonly Item[];
+  options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }

@@ -24,7 +24,7 @@ export function PagedSection({ title, query, empty, add, children }: PagedSectio
         <SectionLabel>{title}</SectionLabel>
         {add && <Button small variant="ghost" icon="add" className="-mb-2 -mr-3" {...add} />}
       </View>
-      <QueryState query={query}>
+      <QueryState inline query={query}>
         {() => (children.length > 0 ? children : <Text tone="muted">{empty}</Text>)}
       </QueryState>
       {'hasNextPage' in query && query.hasNextPage && (

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { asApiError } from '@/lib/api';
+import { router } from '@/lib/navigation';
+import { Button } from './button';
 import { EmptyState } from './empty-state';
+import { OfflineState } from './offline-state';
 import { Spinner } from './spinner';
+import { Text } from './text';
 
 /** The part of a TanStack query that a screen needs to draw its states. */
 export interface QueryLike<Data> {
@@ -14,25 +18,43 @@ export interface QueryLike<Data> {
 
 interface QueryStateProps<Data> {
   query: QueryLike<Data>;
+  /** For one part of a page: a failure takes a line instead of the screen. */
+  inline?: boolean;
   children?: (data: Data) => ReactNode;
 }
 
-/** Cached data wins over any error. Without it: a spinner, the offline state, or the error with a retry. */
-export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
+/** Cached data wins over a failure, unless its record is gone. Without it: a spinner, or what went wrong. */
+export function QueryState<Data>({ query, inline, children }: QueryStateProps<Data>): ReactNode {
   const { t } = useTranslation();
-  if (query.data !== undefined) return children?.(query.data);
-  if (query.error && asApiError(query.error).offline) {
+  const error = query.error && asApiError(query.error);
+  if (error?.status === 404 && !inline) {
+    const action = { label: t('common.notFound.home'), onPress: () => router.replace('/') };
     return (
-      <EmptyState icon="cloud-offline-outline" title={t('common.offline')} detail={t('common.offlineHint')} />
+      <EmptyState
+        icon="compass-outline"
+        title={t('common.gone.title')}
+        detail={t('common.gone.hint')}
+        action={action}
+      />
     );
   }
+  if (query.data !== undefined) return children?.(query.data);
+  if (error?.offline)
+    return inline ? <Text tone="muted">{t('common.loadsWhenOnline')}</Text> : <OfflineState />;
   if (!query.error || query.fetchStatus === 'fetching') return <Spinner />;
-  return (
+
+  const retry = { label: t('common.retry'), variant: 'secondary', onPress: query.refetch } as const;
+  return inline ? (
+    <>
+      <Text tone="muted">{t('common.loadFailed')}</Text>
+      <Button small className="self-start" {...retry} />
+    </>
+  ) : (
     <EmptyState
       icon="alert-circle-outline"
       title={t('common.loadFailed')}
       detail={query.error.message}
-      action={{ label: t('common.retry'), variant: 'secondary', onPress: query.refetch }}
+      action={retry}
     />
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CountBadge } from './count-badge';
 import { cx } from './cx';
 import type { ChoiceProps } from './option';
 import { Text } from './text';
@@ -14,6 +16,7 @@ export function Segmented<Value extends string | number>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
+  const { t } = useTranslation();
   return (
     <View
       role="radiogroup"
@@ -21,12 +24,14 @@ export function Segmented<Value extends string | number>({
       className="shrink flex-row rounded-[23px] border border-border bg-card px-0.5"
     >
       {options.map((option) => {
+        const { count = 0 } = option;
         const chosen = option.value === value;
         return (
           <Touchable
             key={option.value}
             role="radio"
             aria-checked={chosen}
+            aria-label={count > 0 ? t('common.withCount', { label: option.label, count }) : undefined}
             onPress={() => onChange(option.value)}
             className="min-h-11 shrink grow px-px py-[3px]"
           >
@@ -42,6 +47,7 @@ export function Segmented<Value extends string | number>({
               </Text>
               <View className={SIDE} />
             </View>
+            <CountBadge count={count} />
           </Touchable>
         );
       })}

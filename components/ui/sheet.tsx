@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cx } from './cx';
 import { IconButton } from './icon-button';
 import { KeyboardScroll } from './keyboard-scroll';
+import { SlideIn } from './slide-in';
 import { Text } from './text';
 
 export interface SheetProps {
@@ -43,38 +44,40 @@ export function Sheet({
           className="flex-1 justify-end bg-scrim md:justify-center"
           style={{ paddingTop: insets.top + 24 }}
         >
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            className="absolute inset-0 cursor-default"
-          />
+          {/* Not a Pressable, which would take the keyboard's focus when the sheet opens. */}
           <View
-            className={cx(
-              'w-full max-w-form shrink self-center rounded-t-pill bg-card md:rounded-pill',
-              !scroll && 'h-[640px]',
-            )}
-            style={{ paddingBottom: Math.max(insets.bottom, 12) }}
-          >
-            <View className="flex-row items-center gap-2 pb-1 pl-gutter pr-2 pt-3">
-              <Text role="heading" aria-level={2} variant="heading" className="flex-1">
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                variant="plain"
-                tone="muted"
-                label={t('common.close')}
-                onPress={onClose}
-              />
+            className="absolute inset-0"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <SlideIn>
+            <View
+              className={cx(
+                'w-full max-w-form shrink self-center rounded-t-pill bg-card md:rounded-pill',
+                !scroll && 'h-[640px]',
+              )}
+              style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+            >
+              <View className="flex-row items-center gap-2 pb-1 pl-gutter pr-2 pt-3">
+                <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  variant="plain"
+                  tone="muted"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </View>
+              {scroll ? (
+                <KeyboardScroll className="gap-3 px-gutter pb-2">{children}</KeyboardScroll>
+              ) : (
+                <View className="flex-1">{children}</View>
+              )}
+              {footer ? <View className="gap-2 px-gutter pb-1 pt-2">{footer}</View> : null}
             </View>
-            {scroll ? (
-              <KeyboardScroll className="gap-3 px-gutter pb-2">{children}</KeyboardScroll>
-            ) : (
-              <View className="flex-1">{children}</View>
-            )}
-            {footer ? <View className="gap-2 px-gutter pb-1 pt-2">{footer}</View> : null}
-          </View>
+          </SlideIn>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToastMessage } from '@/lib/toast';
 import { cx } from './cx';
 import { Icon } from './icon';
+import { IconButton } from './icon-button';
 import { Text } from './text';
 import { FORM_COLUMN } from './theme';
 import { Touchable } from './touchable';
@@ -21,7 +22,7 @@ function Toast({
   const { t } = useTranslation();
   const failed = type === 'danger';
   const action = onUndo ?? onOpen;
-  const actionLabel = t(onUndo ? 'common.undo' : onOpen ? 'messages.open' : 'common.close');
+  const actionLabel = t(onUndo ? 'common.undo' : 'messages.open');
   return (
     <View className={FORM_COLUMN}>
       <View
@@ -32,37 +33,43 @@ function Toast({
         )}
       >
         <Icon
-          name={failed ? 'alert-circle' : onOpen ? 'notifications' : 'checkmark-circle'}
+          name={failed ? 'alert-circle' : type === 'info' ? 'notifications' : 'checkmark-circle'}
           tone="onPrimary"
         />
         <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2.5">
           <View className="shrink grow basis-[7rem] py-3">
-            <Text weight="semibold" tone="onPrimary">
+            <Text weight="semibold" tone="onPrimary" numberOfLines={description ? 1 : undefined}>
               {message}
             </Text>
             {description ? (
-              <Text variant="label" weight="normal" tone="onPrimary">
+              <Text variant="label" weight="normal" tone="onPrimary" numberOfLines={3}>
                 {description}
               </Text>
             ) : null}
           </View>
-          <Touchable
-            aria-label={actionLabel}
-            className="min-h-11 min-w-11 items-center justify-center px-3"
-            onPress={() => {
-              hideMessage();
-              action?.();
-            }}
-          >
-            {action ? (
+          {action && (
+            <Touchable
+              aria-label={actionLabel}
+              className="min-h-11 min-w-11 items-center justify-center px-1"
+              onPress={() => {
+                hideMessage();
+                action();
+              }}
+            >
               <Text weight="bold" tone="onPrimary" className="underline">
                 {actionLabel}
               </Text>
-            ) : (
-              <Icon name="close" size={18} tone="onPrimary" />
-            )}
-          </Touchable>
+            </Touchable>
+          )}
         </View>
+        <IconButton
+          icon="close"
+          variant="plain"
+          tone="onPrimary"
+          label={t('common.close')}
+          className="-ml-2.5"
+          onPress={hideMessage}
+        />
       </View>
     </View>
   );

@@ -2,7 +2,6 @@ import { expect } from 'vitest';
 import { untilReadyForOffline } from './browser';
 
 const SERVER = /\/(trpc|health|live|receipts)\b/;
-const NOTHING_SAVED = /carrega quando a conexão voltar|^Sem conexão$/;
 
 const retry = (page) => page.getByRole('button', { name: 'Tentar de novo' });
 
@@ -49,7 +48,7 @@ export const STATES = {
   missing: {
     cast: 'empty',
     includes: (visit) => visit.opensRecord,
-    check: (page, { name }) => isShown(page.getByText(/não (foi )?encontr|Nenhuma cobrança/i), name),
+    check: (page, { name }) => isShown(page.getByText('Não encontramos este registro'), name),
   },
   loading: {
     cast: 'demo',
@@ -86,7 +85,9 @@ export const STATES = {
       await forgetData(page);
       await page.route(SERVER, (route) => route.abort());
     },
-    check: (page, visit) =>
-      isShown(page.getByText(visit.needsData ? NOTHING_SAVED : /Sem conexão/), visit.name),
+    async check(page, { name, needsData }) {
+      await isShown(page.getByText('Sem conexão', { exact: needsData }), name);
+      if (needsData) expect.soft(await page.getByText('dados salvos').count(), name).toBe(0);
+    },
   },
 };

@@ -58,7 +58,7 @@ export const account = {
       'Seu perfil e seus avisos são apagados. Quem atende você continua com o seu cadastro, as cobranças e os comprovantes que enviou.',
     exportFirst: 'Antes, guarde uma cópia dos seus dados.',
     submit: 'Excluir minha conta',
-    question: 'Excluir a conta de {{phone}}?',
+    question: 'Excluir a conta de\n{{phone}}?',
     done: 'Conta excluída',
   },
 } as const;

@@ -7,7 +7,7 @@ export const auth = {
     label: 'Celular com DDD',
     submit: 'Receber código',
     ninthDigitTitle: 'Este é o seu número?',
-    ninthDigitMessage: 'Faltava o nono dígito. O código vai para {{phone}}.',
+    ninthDigitMessage: 'Faltava o nono dígito. O código vai para\n{{phone}}.',
     ninthDigitConfirm: 'Sim, enviar',
     ninthDigitCancel: 'Corrigir',
   },

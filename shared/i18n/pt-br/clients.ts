@@ -11,7 +11,7 @@ export const clients = {
     empty: 'Nenhum cliente ainda',
     emptyHint: 'Basta o nome e o telefone. O cliente não precisa ter o app.',
     owes: 'Deve {{amount}}',
-    noApp: 'sem app',
+    noApp: 'sem\u00a0app',
   },
   form: {
     add: 'Novo cliente',
@@ -19,7 +19,7 @@ export const clients = {
     name: 'Nome',
     phone: 'Telefone com DDD',
     phoneHint: 'Quem entrar no app com este número vê as aulas e as cobranças deste cadastro.',
-    ninthDigit: 'Faltava o nono dígito. Será salvo como {{phone}}.',
+    ninthDigit: 'Faltava o nono dígito.\nSerá salvo como {{phone}}.',
     sharedPhone: 'Este telefone também é de {{names}}',
     sharedPhoneHint: 'Tudo bem se forem da mesma família: quem usa o número vê todos esses cadastros.',
     dueDay: 'Dia de vencimento (opcional)',

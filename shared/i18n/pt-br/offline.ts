@@ -4,7 +4,11 @@ export const offline = {
   unexpected: 'Algo deu errado. Tente de novo em instantes.',
   notStored: 'Não foi possível guardar a alteração neste aparelho. Libere espaço e tente de novo.',
   dependedOnRefused: 'Dependia de uma alteração anterior que não foi aplicada.',
-  banner: 'Sem conexão. Mostrando dados salvos.',
+  banner: {
+    saved: 'Sem conexão. Mostrando dados salvos.',
+    form: 'Sem conexão. Conecte-se para concluir.',
+    nothing: 'Sem conexão.',
+  },
   pending: 'Aguardando envio',
   unsent_one: '{{count}} alteração aguarda envio.',
   unsent_other: '{{count}} alterações aguardam envio.',

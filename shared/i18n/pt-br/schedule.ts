@@ -11,7 +11,6 @@ export const schedule = {
   yourTime: 'No seu fuso: {{when}}',
   cancelledBy: { pro: 'Cancelado por você', client: 'Cancelado pelo cliente' },
   today: {
-    title: 'Hoje',
     backToToday: 'Voltar para hoje',
     pickDay: 'Escolher outra data',
     days: 'Dias',
@@ -77,7 +76,7 @@ export const schedule = {
   mine: {
     title: 'Minhas aulas',
     empty: 'Nenhuma aula marcada',
-    emptyHint: 'Quando um profissional agendar para o número {{phone}}, a aula aparece aqui.',
+    emptyHint: 'Quando um profissional agendar para o número\n{{phone}}, a aula aparece aqui.',
     professional: 'Sou profissional',
     cancelledBy: { pro: 'Cancelado pelo profissional', client: 'Cancelado por você' },
   },
@@ -150,7 +149,6 @@ export const schedule = {
     past: 'Este horário já passou. Escolha outro.',
     outsideHours: 'Este horário fica fora do expediente. Escolha outro.',
     taken: 'Este horário não está livre. Escolha outro.',
-    someone: 'Outra pessoa',
     clash: '{{name}} já tem atendimento das {{from}} às {{until}}.',
     clientArchived: 'Este cliente está arquivado. Reative o cadastro para agendar.',
     serviceArchived: 'Este serviço está arquivado. Escolha outro.',

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import { confirmDiscard, useLeaveGuard } from './use-leave-guard';
+
+/** A sheet that asks before discarding what was typed in it. */
+export function FormSheet({ unsaved, onClose, ...sheet }: SheetProps & { unsaved: boolean }): ReactElement {
+  useLeaveGuard(unsaved && sheet.visible !== false);
+
+  async function close(): Promise<void> {
+    if (!unsaved || (await confirmDiscard())) onClose();
+  }
+  return <Sheet {...sheet} onClose={close} />;
+}
