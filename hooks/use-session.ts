@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import type { Business, Me } from '@/lib/api';
+import { refreshAll, type Business, type Me } from '@/lib/api';
 import { chooseMode, modeOf, useSessionStore } from '@/lib/session';
 import type { Mode } from '@shared/domain/business';
 
@@ -24,6 +24,11 @@ export function useSession(): SessionSummary {
       expired: session.expired,
     })),
   );
+}
+
+/** While the account could not be loaded for the first time, the function that tries again. */
+export function useStartRetry(): (() => void) | undefined {
+  return useSessionStore((session) => session.startFailed) ? refreshAll : undefined;
 }
 
 /** For screens behind sign-in. */

@@ -12,7 +12,8 @@ function show(options: ToastMessage): void {
 }
 
 export const toast = {
-  success: (message: string): void => show({ message, type: 'success', duration: 3_000 }),
+  success: (message: string, onOpen?: () => void): void =>
+    show({ message, type: 'success', duration: onOpen ? 5_000 : 3_000, onOpen }),
   /** At the top, where neither the keyboard nor a sheet hides it. */
   error: (message: string): void => show({ message, type: 'danger', duration: 6_000, position: 'top' }),
   /** A message from the server, where the system may not show it. */

@@ -7,34 +7,18 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field-frame';
 import { useParsedForm } from '@/components/ui/form/use-parsed-form';
-import { IconButton } from '@/components/ui/icon-button';
+import { RemoveButton } from '@/components/ui/remove-button';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { TimeInput } from '@/components/ui/typed-inputs';
 import { useBusiness } from '@/hooks/use-session';
 import { MAX_PERIODS_PER_DAY, type WorkingPeriod } from '@shared/domain/business';
-import { parseWallTime } from '@shared/domain/calendar';
+import { WEEK_FROM_MONDAY } from '@shared/domain/calendar';
 import { capitalize, weekdayName } from '@shared/domain/date-format';
-import type { Parsed } from '@shared/domain/parsed';
-import { t as translate } from '@shared/i18n';
+import { parseHours, readPeriod } from './typed-hours';
 import { useSaveBusiness } from './use-save-business';
 
-const WEEK = [1, 2, 3, 4, 5, 6, 0];
 const EDGES = ['start', 'end'] as const;
-
-function readPeriod(typed: WorkingPeriod): Record<'start' | 'end', Parsed<string>> {
-  const [start, end] = [parseWallTime(typed.start), parseWallTime(typed.end)];
-  const backwards = start.value && end.value && end.value <= start.value;
-  return { start, end: backwards ? { error: translate('account.hours.endBeforeStart') } : end };
-}
-
-function parseHours(typed: WorkingPeriod[]): Parsed<WorkingPeriod[]> {
-  const periods = typed.flatMap((period) => {
-    const { start, end } = readPeriod(period);
-    return start.value && end.value ? [{ ...period, start: start.value, end: end.value }] : [];
-  });
-  return periods.length === typed.length ? { value: periods } : { error: translate('account.hours.fix') };
-}
 
 interface DayHoursProps {
   weekday: number;
@@ -72,11 +56,7 @@ function DayHours({ weekday, periods, showErrors, onChange }: DayHoursProps): Re
               />
             ))}
             {periods.length > 1 && (
-              <IconButton
-                icon="trash-outline"
-                variant="plain"
-                tone="muted"
-                className="-mx-1.5 mt-0.5"
+              <RemoveButton
                 label={t('account.hours.remove', place)}
                 onPress={() => onChange(periods.filter((each) => each !== period))}
               />
@@ -114,7 +94,7 @@ export function HoursForm(): ReactElement {
     >
       <Text tone="muted">{t('account.hours.intro')}</Text>
       <View className="gap-2">
-        {WEEK.map((weekday) => (
+        {WEEK_FROM_MONDAY.map((weekday) => (
           <DayHours
             key={weekday}
             weekday={weekday}

@@ -8,7 +8,7 @@ import { optional, useParsedForm } from '@/components/ui/form/use-parsed-form';
 import { Notice } from '@/components/ui/notice';
 import { useClient, useClientCommands, useClientsWithPhone, type Client } from '@/hooks/use-clients';
 import { useBusiness } from '@/hooks/use-session';
-import { goBack } from '@/lib/navigation';
+import { goBack, router } from '@/lib/navigation';
 import { toast } from '@/lib/toast';
 import { RANGES } from '@shared/domain/business';
 import { LIMITS } from '@shared/domain/limits';
@@ -48,8 +48,9 @@ export function ClientForm({ client, contact, notice }: ClientFormProps): ReactE
 
   const submit = form.submit(async (values) => {
     const fields = { ...values, phone: values.phone.e164 };
-    await (client ? update({ id: client.id, ...fields }) : create(fields));
-    toast.success(t('clients.form.saved'));
+    const { id } = await (client ? update({ id: client.id, ...fields }) : create(fields));
+    // A new client's next step, the enrollment, is on their page.
+    toast.success(t('clients.form.saved'), client ? undefined : () => router.push(`/client/${id}`));
     goBack('/clients');
   });
 

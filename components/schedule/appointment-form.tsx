@@ -12,8 +12,9 @@ import { parseDay } from '@shared/domain/calendar';
 import { formatDay } from '@shared/domain/date-format';
 import { formatWhen } from '@shared/domain/session-format';
 import { instantAt } from '@shared/domain/zone';
+import { FreeTimes } from './free-times';
 import { ClientField, PARTY_PARSERS, ServiceField } from './party-fields';
-import { FreeTimes, START_PARSERS, StartFields, TogetherButton } from './start-fields';
+import { START_PARSERS, StartFields, TogetherButton } from './start-fields';
 
 export function AppointmentForm({
   day = '',

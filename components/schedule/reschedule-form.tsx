@@ -16,8 +16,9 @@ import { obstacleTo } from '@shared/domain/appointment-state';
 import { capitalize, formatDay } from '@shared/domain/date-format';
 import { explainObstacle, formatWhen } from '@shared/domain/session-format';
 import { dayIn, instantAt } from '@shared/domain/zone';
+import { FreeTimes } from './free-times';
 import { SessionCard } from './session-card';
-import { FreeTimes, START_PARSERS, StartFields, TogetherButton } from './start-fields';
+import { START_PARSERS, StartFields, TogetherButton } from './start-fields';
 
 function CurrentTime({ session, side }: Suggestions): ReactElement {
   return (

@@ -5,17 +5,17 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Checkbox } from '@/components/ui/checkbox';
 import { FieldFrame } from '@/components/ui/field-frame';
-import { IconButton } from '@/components/ui/icon-button';
+import { RemoveButton } from '@/components/ui/remove-button';
 import { Select } from '@/components/ui/select';
 import { TimeInput } from '@/components/ui/typed-inputs';
 import { useToday } from '@/hooks/use-today';
-import { parseDay, parseWallTime } from '@shared/domain/calendar';
+import { parseDay, parseWallTime, WEEK_FROM_MONDAY } from '@shared/domain/calendar';
 import { capitalize, weekdayName } from '@shared/domain/date-format';
 import type { WeeklySlot } from '@shared/domain/enrollment';
 import { MAX_WEEKLY_SLOTS, pastOccurrences } from '@shared/domain/occurrences';
 import { parseSlots, type TypedEnrollment } from './enrollment-values';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map((weekday) => ({
+const WEEKDAYS = WEEK_FROM_MONDAY.map((weekday) => ({
   value: String(weekday),
   label: capitalize(weekdayName(weekday).replace('-feira', '')),
 }));
@@ -23,7 +23,7 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map((weekday) => ({
 export function SlotFields(): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController<TypedEnrollment, 'slots'>({ name: 'slots' });
-  const { value: slots, onChange } = field;
+  const { ref, value: slots, onChange } = field;
   const refusal = fieldState.error?.message;
   const timeErrors = slots.map(({ time }) => refusal && parseWallTime(time).error);
 
@@ -53,16 +53,13 @@ export function SlotFields(): ReactElement {
               hideLabel
               className="grow basis-[7.5rem]"
               label={t('schedule.enrollment.timeOf', { position })}
+              ref={index === Math.max(0, timeErrors.findIndex(Boolean)) ? ref : undefined}
               value={slot.time}
               error={timeErrors[index]}
               onChangeText={(time) => edit(index, { time })}
             />
             {slots.length > 1 && (
-              <IconButton
-                icon="trash-outline"
-                variant="plain"
-                tone="muted"
-                className="-mx-1.5 mt-0.5"
+              <RemoveButton
                 label={t('schedule.enrollment.removeSlot', { position })}
                 onPress={() => onChange(slots.filter((_, at) => at !== index))}
               />

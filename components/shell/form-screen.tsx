@@ -15,8 +15,6 @@ interface FormScreenProps<Typed extends FieldValues, Values> extends Omit<
   /** From `form.submit`. */
   onSubmit: () => void;
   submitLabel?: string;
-  /** Edits that the form does not hold itself. */
-  unsaved?: boolean;
 }
 
 /** A form whose button stays above the keyboard, and which asks before discarding what was typed. */
@@ -24,14 +22,13 @@ export function FormScreen<Typed extends FieldValues, Values>({
   form,
   onSubmit,
   submitLabel,
-  unsaved = false,
   footer,
   children,
   ...screen
 }: FormScreenProps<Typed, Values>): ReactElement {
   const { t } = useTranslation();
-  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
-  useLeaveGuard((isDirty || (unsaved && !isSubmitSuccessful)) && !isSubmitting);
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  useLeaveGuard(isDirty && !isSubmitting);
   return (
     <StackScreen
       {...screen}

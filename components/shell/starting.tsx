@@ -4,16 +4,26 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Spinner } from '@/components/ui/spinner';
 import { useOnline } from '@/hooks/use-online';
+import { useStartRetry } from '@/hooks/use-session';
 
 /** Shown while the session is being restored. */
 export function Starting(): ReactElement {
   const { t } = useTranslation();
+  const online = useOnline();
+  const retry = useStartRetry();
   return (
     <View role="main" className="flex-1 justify-center bg-page px-gutter">
-      {useOnline() ? (
-        <Spinner />
-      ) : (
+      {!online ? (
         <EmptyState icon="cloud-offline-outline" title={t('common.offline')} detail={t('auth.starting')} />
+      ) : retry ? (
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t('common.loadFailed')}
+          detail={t('offline.unexpected')}
+          action={{ label: t('common.retry'), variant: 'secondary', onPress: retry }}
+        />
+      ) : (
+        <Spinner />
       )}
     </View>
   );

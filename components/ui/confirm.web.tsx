@@ -19,10 +19,22 @@ export function confirm({
         resolve(agreed);
       };
       return (
-        <Sheet key={title} title={title} onClose={answer(false)}>
+        <Sheet
+          key={title}
+          title={title}
+          onClose={answer(false)}
+          footer={
+            <>
+              <Button
+                label={confirmLabel}
+                variant={destructive ? 'danger' : 'primary'}
+                onPress={answer(true)}
+              />
+              <Button label={cancelLabel} variant="ghost" onPress={answer(false)} />
+            </>
+          }
+        >
           {message ? <Text tone="muted">{message}</Text> : null}
-          <Button label={confirmLabel} variant={destructive ? 'danger' : 'primary'} onPress={answer(true)} />
-          <Button label={cancelLabel} variant="ghost" onPress={answer(false)} />
         </Sheet>
       );
     }),

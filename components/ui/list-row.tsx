@@ -8,7 +8,7 @@ import { Touchable } from './touchable';
 
 export interface ListRowProps extends Pick<
   PressableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'onLongPress' | 'disabled'
+  'role' | 'aria-label' | 'aria-checked' | 'disabled'
 > {
   title: string;
   /** For the one place where a long name must be read whole. */

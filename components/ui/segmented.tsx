@@ -4,53 +4,36 @@ import { View } from 'react-native';
 import { CountBadge } from './count-badge';
 import { cx } from './cx';
 import type { ChoiceProps } from './option';
+import { RadioGroup } from './radio-group';
 import { Text } from './text';
-import { Touchable } from './touchable';
 
 // Unlike padding, these margins give way before a word of large text has to break.
 const SIDE = 'w-3.5 min-w-0.5 shrink-[1000]';
 
-export function Segmented<Value extends string | number>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value>): ReactElement {
+export function Segmented<Value extends string | number>(choice: ChoiceProps<Value>): ReactElement {
   const { t } = useTranslation();
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
+      {...choice}
       className="shrink flex-row rounded-[23px] border border-border bg-card px-0.5"
+      optionClassName="min-h-11 shrink grow px-px py-[3px]"
+      nameOf={({ label, count }) => (count ? t('common.withCount', { label, count }) : undefined)}
     >
-      {options.map((option) => {
-        const { count = 0 } = option;
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={chosen}
-            aria-label={count > 0 ? t('common.withCount', { label: option.label, count }) : undefined}
-            onPress={() => onChange(option.value)}
-            className="min-h-11 shrink grow px-px py-[3px]"
-          >
-            <View
-              className={cx(
-                'grow flex-row items-center justify-center rounded-pill py-1',
-                chosen ? 'bg-primary' : 'bg-card',
-              )}
-            >
-              <View className={SIDE} />
-              <Text variant="label" tone={chosen ? 'onPrimary' : 'muted'} className="shrink text-center">
-                {option.label}
-              </Text>
-              <View className={SIDE} />
-            </View>
-            <CountBadge count={count} />
-          </Touchable>
-        );
-      })}
-    </View>
+      {({ label, count = 0 }, chosen) => (
+        <View
+          className={cx(
+            'grow flex-row items-center justify-center rounded-pill py-1',
+            chosen ? 'bg-primary' : 'bg-card',
+          )}
+        >
+          <View className={SIDE} />
+          <Text variant="label" tone={chosen ? 'onPrimary' : 'muted'} className="shrink text-center">
+            {label}
+          </Text>
+          <View className={SIDE} />
+          <CountBadge count={count} />
+        </View>
+      )}
+    </RadioGroup>
   );
 }

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { cx } from './cx';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
 import { Icon } from './icon';
@@ -8,6 +9,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 export interface SelectProps extends Omit<FieldFrameProps, 'children'>, OptionSource {
+  ref?: Ref<View>;
   value: string;
   onChange: (value: string) => void;
   /** Names the value when it may be missing from the loaded options. */
@@ -16,6 +18,7 @@ export interface SelectProps extends Omit<FieldFrameProps, 'children'>, OptionSo
 }
 
 export function Select({
+  ref,
   value,
   onChange,
   options,
@@ -33,6 +36,7 @@ export function Select({
   return (
     <FieldFrame {...frame}>
       <Touchable
+        ref={ref}
         aria-label={`${frame.label}: ${shown ?? t('common.choose')}`}
         disabled={disabled}
         onPress={() => setOpen(true)}

@@ -59,7 +59,7 @@ export function Sheet({
               style={{ paddingBottom: Math.max(insets.bottom, 12) }}
             >
               <View className="flex-row items-center gap-2 pb-1 pl-gutter pr-2 pt-3">
-                <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+                <Text role="heading" aria-level={2} variant="heading" numberOfLines={3} className="flex-1">
                   {title}
                 </Text>
                 <IconButton

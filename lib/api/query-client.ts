@@ -1,6 +1,9 @@
 import { MutationCache, QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { getQueryKey } from '@trpc/react-query';
 import { FRESH_FOR_MS } from '@/constants/network';
+import { t } from '@shared/i18n';
+import { toast } from '../toast';
+import { asApiError } from './api-error';
 import { trpc } from './trpc';
 import type { Business, Me, User } from './types';
 
@@ -53,7 +56,12 @@ export const queryClient: QueryClient = new QueryClient({
       ageOthers(query);
       if (outrun.delete(query)) void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
     },
-    onError: (_error, query) => void outrun.delete(query),
+    onError(error, query) {
+      outrun.delete(query);
+      // The screen keeps its old amounts, and no offline banner says so.
+      const showsOldData = query.isActive() && query.state.data !== undefined;
+      if (showsOldData && asApiError(error).status >= 500) toast.error(t('offline.notRefreshed'));
+    },
   }),
   mutationCache: new MutationCache({
     onSuccess(answer, _input, _context, { meta, options }) {

@@ -28,7 +28,7 @@ export function onSignOut(handler: SignOutHandler): () => void {
 async function begin({ token, userId }: SignIn): Promise<void> {
   stopWatchingMe?.();
   const [chosenMode] = await Promise.all([loadMode(), openCache(userId), openOutbox(userId)]);
-  useSessionStore.setState({ status: 'loading', token, chosenMode, expired: false });
+  useSessionStore.setState({ status: 'loading', token, chosenMode, expired: false, startFailed: false });
 
   const observer = new QueryObserver(queryClient, {
     queryKey: ME_KEY,
@@ -36,8 +36,8 @@ async function begin({ token, userId }: SignIn): Promise<void> {
     meta: { offline: true },
   });
   const publish = (): void => {
-    const me = observer.getCurrentResult().data;
-    if (me) useSessionStore.setState({ status: 'signedIn', me });
+    const { data: me, isError, isFetching } = observer.getCurrentResult();
+    useSessionStore.setState(me ? { status: 'signedIn', me } : { startFailed: isError && !isFetching });
   };
   stopWatchingMe = observer.subscribe(publish);
   publish();

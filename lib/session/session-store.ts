@@ -11,6 +11,8 @@ export interface SessionState {
   chosenMode: Mode | null;
   /** The server ended the sign-in, which the sign-in screen explains. */
   expired: boolean;
+  /** The account is not saved on this device, and the server failed to give it. */
+  startFailed: boolean;
 }
 
 export const useSessionStore = create<SessionState>(() => ({
@@ -19,6 +21,7 @@ export const useSessionStore = create<SessionState>(() => ({
   me: null,
   chosenMode: null,
   expired: false,
+  startFailed: false,
 }));
 
 export const currentToken = (): string | null => useSessionStore.getState().token;

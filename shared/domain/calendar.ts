@@ -97,3 +97,6 @@ export function parseWallTime(typed: string): Parsed<WallTime> {
   const hours = Number(match?.[1]);
   return match && hours < 24 ? { value: `${pad(hours)}:${match[2] ?? '00'}` } : { error: t('input.time') };
 }
+
+/** The weekdays in the order of a working week. Sunday is 0. */
+export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];

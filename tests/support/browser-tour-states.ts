@@ -24,7 +24,7 @@ async function forgetData(page) {
   });
 }
 
-function failEveryCall(route) {
+export function failEveryCall(route) {
   const error = {
     message: 'Algo deu errado. Tente de novo em instantes.',
     code: -32603,

@@ -64,9 +64,11 @@ export function SelectField<Typed extends FieldValues, Values>({
   Omit<SelectProps, 'value' | 'onChange'> &
   Partial<Pick<SelectProps, 'onChange'>>): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
+  const { ref, value: chosen } = field;
   return (
     <Select
-      value={field.value}
+      ref={ref}
+      value={chosen}
       error={fieldState.error?.message}
       onChange={(value) => {
         field.onChange(value);
