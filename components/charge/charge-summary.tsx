@@ -27,9 +27,9 @@ export function ChargeSummary({ charge }: { charge: ShownCharge }): ReactElement
 
   return (
     <Card flush className="gap-3 p-4">
-      <View className="flex-row items-center gap-2.5">
+      <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
         <Avatar name={name} />
-        <View className="flex-1 gap-0.5">
+        <View className="shrink grow basis-[7rem] gap-0.5">
           <Text variant="row">{name}</Text>
           <Text variant="meta">
             {factLine(

@@ -1,9 +1,9 @@
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormSheet } from '@/components/shell/form-sheet';
 import { Button } from '@/components/ui/button';
 import { DayField, FormError, MoneyField } from '@/components/ui/form/fields';
 import { useParsedForm } from '@/components/ui/form/use-parsed-form';
-import { Sheet } from '@/components/ui/sheet';
 import type { ShownCharge } from '@/hooks/use-charge';
 import { useToday } from '@/hooks/use-today';
 import type { Day } from '@shared/domain/calendar';
@@ -37,7 +37,8 @@ export function PaymentSheet({ charge, onClose, onPay }: PaymentSheetProps): Rea
   const submit = form.submit((payment) => onPay(payment).then(onClose));
   const title = t('chargePage.payments.record');
   return (
-    <Sheet
+    <FormSheet
+      unsaved={form.formState.isDirty}
       title={title}
       onClose={onClose}
       footer={<Button label={title} loading={form.formState.isSubmitting} onPress={submit} />}
@@ -52,6 +53,6 @@ export function PaymentSheet({ charge, onClose, onPay }: PaymentSheetProps): Rea
       />
       <DayField form={form} name="paidOn" label={t('receipts.review.receivedOn')} />
       <FormError form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormSheet } from '@/components/shell/form-sheet';
 import { Button } from '@/components/ui/button';
 import { Checkbox } from '@/components/ui/checkbox';
 import { FormError, TextField } from '@/components/ui/form/fields';
 import { useParsedForm } from '@/components/ui/form/use-parsed-form';
 import { Notice } from '@/components/ui/notice';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { ShownCharge } from '@/hooks/use-charge';
 import { useVoidCharge } from '@/hooks/use-charge-amendments';
@@ -33,7 +33,8 @@ export function VoidSheet({ charge: { id, version, lines }, onClose }: VoidSheet
   });
   const title = t('chargePage.void.title');
   return (
-    <Sheet
+    <FormSheet
+      unsaved={form.formState.isDirty}
       title={title}
       onClose={onClose}
       footer={
@@ -57,6 +58,6 @@ export function VoidSheet({ charge: { id, version, lines }, onClose }: VoidSheet
         </>
       )}
       <FormError form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { StackScreen } from '@/components/shell/stack-screen';
 import { confirmDiscard, useLeaveGuard } from '@/components/shell/use-leave-guard';
-import { EmptyState } from '@/components/ui/empty-state';
+import { OfflineState } from '@/components/ui/offline-state';
 import { QueryState } from '@/components/ui/query-state';
 import { allDrafts, useBillingPreview } from '@/hooks/use-billing-preview';
 import { useMonthParam } from '@/hooks/use-month-param';
@@ -61,9 +61,7 @@ function MonthPreview({ month }: { month: Month }): ReactElement {
       }
     >
       {!preview && held.error?.offline ? (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={t('common.offline')}
+        <OfflineState
           detail={t('billing.preview.needsConnection')}
           action={{ label: t('common.retry'), variant: 'secondary', onPress: held.refetch }}
         />
