@@ -1,10 +1,16 @@
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { colors } from '@/theme.config';
 
 export type Palette = Record<keyof typeof colors, string>;
 
+// A browser can miss the event of a change of scheme, so there a colour is the variable that the classes use.
 const paletteFor = (scheme: 'light' | 'dark'): Palette =>
-  Object.fromEntries(Object.entries(colors).map(([name, swatch]) => [name, swatch[scheme]])) as Palette;
+  Object.fromEntries(
+    Object.entries(colors).map(([name, swatch]) => [
+      name,
+      Platform.OS === 'web' ? `var(--color-${name})` : swatch[scheme],
+    ]),
+  ) as Palette;
 
 const PALETTES = { light: paletteFor('light'), dark: paletteFor('dark') };
 
