@@ -44,6 +44,9 @@ function ageOthers(newest: { state: { dataUpdatedAt: number } }): void {
  */
 const outrun = new WeakSet<object>();
 
+/** Queries with a fetch from their first page that has yet to succeed. */
+const unrefreshed = new WeakSet<object>();
+
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     // A query that paused offline would spin for ever; one that fails keeps its data and says why.
@@ -54,6 +57,7 @@ export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
     onSuccess(_answer, query) {
       ageOthers(query);
+      unrefreshed.delete(query);
       if (outrun.delete(query)) void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
     },
     onError(error, query) {
@@ -73,6 +77,13 @@ export const queryClient: QueryClient = new QueryClient({
       if (meta?.refresh !== false) void refreshAll();
     },
   }),
+});
+
+// Asking for a list's next page cancels its refresh, and the old pages and totals would then pass for fresh.
+queryClient.getQueryCache().subscribe((event) => {
+  if (event.type !== 'updated' || event.action.type !== 'fetch') return;
+  if (!event.action.meta?.fetchMore) unrefreshed.add(event.query);
+  else if (unrefreshed.has(event.query)) outrun.add(event.query);
 });
 
 /** Refetches what is on screen and marks the rest as stale. Never rejects. */

@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { useAgenda } from '@/hooks/use-agenda';
 import { useMonthCharges } from '@/hooks/use-month-charges';
-import { queryClient } from '@/lib/api';
+import { queryClient, refreshAll } from '@/lib/api';
 import { dayAgenda } from '@/lib/main-lists';
 import { getHeadStart } from '@/lib/session/head-start';
 import { storeSignIn } from '../support/fake-backend';
@@ -50,4 +50,15 @@ test('offline, the saved copy supplies the rows of the pages that were never loa
   await waitFor(() => expect(idsOf(shown.month.data.items)).toEqual(idsOf(billed.items)));
   for (const list of Object.values(shown))
     expect(list).toMatchObject({ hasNextPage: false, isFetchNextPageError: false });
+});
+
+test("reaching a list's end while it is refreshed does not keep its old totals", async () => {
+  await renderScreen(<Lists />, { as: pro });
+  await untilSaved();
+  await waitFor(() => expect(shown.month.hasNextPage).toBe(true));
+
+  await pro.api.charges.markPaid.mutate({ id: charges[0].id });
+  await act(() => Promise.all([refreshAll(), shown.month.fetchNextPage()]));
+  await waitFor(() => expect(shown.month.data.totals.owedCents).toBe(260_000));
+  expect(shown.month.data.items).toHaveLength(27);
 });
