@@ -1,7 +1,8 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { trpc } from '@/lib/api';
-import { BY_CURSOR } from '@/lib/api/paging';
+import { api } from '@/lib/api';
 import { applyToStatement, type StatementPage } from '@/lib/outbox/debt-overlay';
+import { flushChargeDecisions } from '@/lib/outbox/flush';
 import { usePaged, type Paged } from './use-loaded';
 import { useOverlay, type Pending } from './use-overlay';
 
@@ -10,16 +11,24 @@ export type Statement = Omit<StatementPage, 'items'> & { items: Pending<Statemen
 /** One client's charges, latest first, for either side. Each page has the totals of all, unsent decisions included. */
 export function useStatement(clientId: string, limit?: number): Paged<{ pages: Statement[] }> {
   const overlay = useOverlay();
-  const own = trpc.charges.statement.useInfiniteQuery({ clientId, limit }, BY_CURSOR);
+  const own = useInfiniteQuery({
+    queryKey: [['charges', 'statement'], { clientId, limit }],
+    async queryFn({ pageParam }) {
+      await flushChargeDecisions();
+      return api.trpc.charges.statement.query({ clientId, limit, cursor: pageParam });
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
   const data = useMemo(
     () =>
       own.data && {
-        pages: applyToStatement(own.data.pages, overlay.effects).map((page) => ({
+        pages: applyToStatement(own.data.pages, clientId, overlay.effects).map((page) => ({
           ...page,
           items: page.items.map(overlay.charge),
         })),
       },
-    [own.data, overlay],
+    [own.data, clientId, overlay],
   );
   return usePaged(own, data);
 }

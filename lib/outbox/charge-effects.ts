@@ -27,10 +27,20 @@ function factsOf(charge: ChargeFacts): ChargeFacts {
   };
 }
 
-function effectOf(charge: ChargeFacts, change: Partial<ChargeFacts>, event: ChargeEventDetail): ChargeEffect {
+function effectOf(
+  charge: ChargeFacts & Pick<ChargeEffect, 'clientId'>,
+  change: Partial<ChargeFacts>,
+  event: ChargeEventDetail,
+): ChargeEffect {
   const after = { ...factsOf(charge), ...change, version: charge.version + 1 };
   const at = new Date().toISOString();
-  return { before: factsOf(charge), after: { ...after, balanceCents: balanceOf(after) }, event, at };
+  return {
+    clientId: charge.clientId,
+    before: factsOf(charge),
+    after: { ...after, balanceCents: balanceOf(after) },
+    event,
+    at,
+  };
 }
 
 const todayFor = ({ business }: ListedCharge): Day => dayIn(new Date(), business.timeZone);
@@ -79,5 +89,5 @@ export function reversal(charge: ChargeDetail): ChargeEffect {
   return effectOf(charge, change, { kind: 'reverted', amountCents });
 }
 
-export const undoing = ({ before, after }: ChargeEffect): ChargeEffect =>
-  effectOf(after, before, { kind: 'undone' });
+export const undoing = ({ clientId, before, after }: ChargeEffect): ChargeEffect =>
+  effectOf({ ...after, clientId }, before, { kind: 'undone' });

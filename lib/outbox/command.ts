@@ -22,6 +22,8 @@ export type ChargeFacts = Pick<
 
 /** What a decision does to one charge, worked out when it is made. */
 export interface ChargeEffect {
+  /** Entries that version 0.1.0 stored have none. */
+  clientId?: string;
   before: ChargeFacts;
   after: ChargeFacts;
   event: ChargeEventDetail;
@@ -53,7 +55,7 @@ export type Command = (AppointmentCommand | ChargeCommand) & { label: string };
 
 /**
  * A command as it is stored on the device. Unsent entries outlive app updates, so a release that changes
- * this shape, or the input of a queued procedure, must raise the format and still read the older ones.
+ * this shape or a queued input by more than an optional field must raise the format and read the older ones.
  */
 export type Entry = Command & {
   format: typeof ENTRY_FORMAT;

@@ -4,23 +4,31 @@ import { fold } from '@shared/domain/text';
 import type { RouterOutputs } from '../api';
 import { itemsOf } from '../api/paging';
 import { applyToCharge, type Effects } from './charge-overlay';
-import { shift, type ListedCharge } from './month-overlay';
+import type { ChargeFacts } from './command';
+import { beforeDecisions, shift, type ListedCharge } from './month-overlay';
 
 export type StatementPage = RouterOutputs['charges']['statement'];
 type DebtorsPage = RouterOutputs['charges']['debtors'];
 
-const balanceOfAll = (charges: readonly ListedCharge[]): number =>
+const balanceOfAll = (charges: readonly ChargeFacts[]): number =>
   sumCents(charges, (charge) => charge.balanceCents);
 
-const figuresOf = (charges: readonly ListedCharge[]): StatementPage['totals'] => ({
+const figuresOf = (charges: readonly ChargeFacts[]): StatementPage['totals'] => ({
   ...totalsOf(charges),
   billedCents: sumCents(charges, (charge) => charge.amountCents),
   balanceCents: balanceOfAll(charges),
 });
 
 /** A client's loaded pages with decisions applied to the rows, and what that moves to the totals. */
-export function applyToStatement(pages: StatementPage[], effects: Effects): StatementPage[] {
-  const before = itemsOf({ pages }).filter(({ id }) => effects.has(id));
+export function applyToStatement(
+  pages: StatementPage[],
+  clientId: string,
+  effects: Effects,
+): StatementPage[] {
+  const listed = new Set(itemsOf({ pages }).map(({ id }) => id));
+  const before = beforeDecisions(pages, effects).filter(
+    ({ id }) => listed.has(id) || effects.get(id)?.[0]?.clientId === clientId,
+  );
   if (before.length === 0) return pages;
   const after = before.map((charge) => applyToCharge(charge, effects));
   return pages.map((page) => ({

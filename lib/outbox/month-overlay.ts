@@ -3,6 +3,7 @@ import { FILTER_STATUSES, type ChargeFilter } from '@shared/domain/charge-list';
 import { balanceOf, totalsOf } from '@shared/domain/charge-state';
 import { sumCents } from '@shared/domain/money';
 import type { RouterOutputs } from '../api';
+import { itemsOf, type Page } from '../api/paging';
 import { applyToCharge, type Effects } from './charge-overlay';
 import type { ChargeFacts } from './command';
 
@@ -31,15 +32,18 @@ export function shift<Figures>(figures: Figures, less: Figures, more: Figures): 
 }
 
 /**
- * A month's loaded pages with decisions applied to the rows, and to the first page's figures. Those cover
- * charges that no page holds, for which the state that the user decided on stands in.
+ * The decided charges as a list's figures count them. Those cover charges that no page holds, for which the
+ * state that the user decided on stands in.
  */
+export function beforeDecisions(pages: Page<ListedCharge>[], effects: Effects): ChargeFacts[] {
+  const listed = new Map(itemsOf({ pages }).map((item) => [item.id, item]));
+  return [...effects].flatMap(([id, [first]]): ChargeFacts | [] => listed.get(id) ?? first?.before ?? []);
+}
+
+/** A month's loaded pages with decisions applied to the rows, and to the first page's figures. */
 export function applyToMonth(pages: MonthPage[], month: Month, effects: Effects): MonthPage[] {
   if (effects.size === 0) return pages;
-  const listed = new Map(pages.flatMap(({ items }) => items).map((item) => [item.id, item]));
-  const before = [...effects].flatMap(
-    ([id, [first]]): ChargeFacts | [] => listed.get(id) ?? first?.before ?? [],
-  );
+  const before = beforeDecisions(pages, effects);
   const after = before.map((charge) => applyToCharge(charge, effects));
   return pages.map((page, index) => ({
     ...page,

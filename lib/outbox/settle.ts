@@ -45,8 +45,10 @@ function settleCharges(effects: Effects): void {
     mapRecords<ChargeFacts>(data, (charge) => applyToCharge(charge, effects)),
   );
   rewrite(['receipts.queue'], (data) => mapPages<QueuePage>(data, (page) => applyToQueue(page, effects)));
-  rewrite<{ pages?: StatementPage[] }>(['charges.statement'], (data) =>
-    data.pages ? { ...data, pages: applyToStatement(data.pages, effects) } : data,
+  rewrite<{ pages?: StatementPage[] }>(['charges.statement'], (data, input) =>
+    data.pages
+      ? { ...data, pages: applyToStatement(data.pages, (input as { clientId: string }).clientId, effects) }
+      : data,
   );
   rewrite<{ pages?: MonthPage[] }>(['charges.month'], (data, query) =>
     data.pages ? { ...data, pages: applyToMonth(data.pages, (query as MonthQuery).month, effects) } : data,

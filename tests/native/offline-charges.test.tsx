@@ -109,6 +109,14 @@ test('a message sent by hand asks for the balance after a payment that was still
 
 test("queued payments show in who owes and in the client's balance as the server will answer them", async () => {
   await sendReceipt([second]);
+  // The client's page lists three charges, which leaves the oldest out.
+  let oldest;
+  for (const past of ['2026-11', '2026-10', '2026-09'])
+    oldest = await pro.api.charges.create.mutate({
+      clientId: first.clientId,
+      month: past,
+      amountCents: 1_000,
+    });
   function Debts({ onRender }) {
     onRender({ debtors: useDebtors().data?.pages[0], client: useClientCharges(first.clientId).data });
     return null;
@@ -118,8 +126,9 @@ test("queued payments show in who owes and in the client's balance as the server
   act(network.cut);
   await act(() => markPaid(first, { amountCents: 5_000 }));
   await act(() => markPaid(december));
+  await act(() => markPaid(oldest));
   const offline = shown;
-  expect(offline.debtors).toMatchObject({ balanceCents: 30_000, clientCount: 2 });
+  expect(offline.debtors).toMatchObject({ balanceCents: 32_000, clientCount: 2 });
 
   await reconnect();
   expect(offline.debtors).toEqual(await pro.api.charges.debtors.query({}));
