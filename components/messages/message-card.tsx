@@ -41,7 +41,7 @@ export function MessageCard({ message, isNew, timeZone, onPress }: MessageCardPr
     <Card onPress={onPress} className="gap-1">
       <View className="flex-row items-center gap-2">
         <Icon name={icon} tone={tone} />
-        <Text variant="row" className="flex-1">
+        <Text variant="row" className="min-w-0 flex-1">
           {message.title}
         </Text>
       </View>

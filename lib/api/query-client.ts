@@ -63,7 +63,8 @@ export const queryClient: QueryClient = new QueryClient({
     onError(error, query) {
       outrun.delete(query);
       // The screen keeps its old amounts, and no offline banner says so.
-      const showsOldData = query.isActive() && query.state.data !== undefined;
+      const showsOldData =
+        query.isActive() && query.state.data !== undefined && procedureOf(query.queryKey) !== 'account.me';
       if (showsOldData && asApiError(error).status >= 500) toast.error(t('offline.notRefreshed'));
     },
   }),

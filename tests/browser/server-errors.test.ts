@@ -15,9 +15,9 @@ describeInBrowser('a failing server', (world) => {
     await press(page, 'Tentar de novo');
     await see(page, 'Ana Lima');
 
-    await page.waitForFunction(() => localStorage.getItem('cache:account.me'));
+    await page.waitForFunction(() => localStorage.getItem('cache:screens')?.includes('Ana Lima'));
     await page.route(/\/trpc\//, failEveryCall);
     await page.reload();
-    await see(page, 'Os dados na tela podem estar desatualizados');
+    await see(page, 'Os dados na tela podem ser antigos');
   });
 });

@@ -65,7 +65,7 @@ export const DraftRow = memo(function DraftRow({
   return (
     <Card flush>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 px-3 py-2.5">
-        <View className="-ml-3 shrink grow basis-[8.75rem] flex-row items-center">
+        <View className="-ml-3 max-w-full shrink grow basis-[8.75rem] flex-row items-center web:min-w-[auto]">
           <Checkbox
             hideLabel
             label={t('billing.draft.tick', { name })}

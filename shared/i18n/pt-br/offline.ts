@@ -2,7 +2,7 @@ export const offline = {
   noConnection: 'Sem conexão',
   timedOut: 'Sem conexão. O servidor demorou para responder; tente de novo.',
   unexpected: 'Algo deu errado. Tente de novo em instantes.',
-  notRefreshed: 'Não foi possível atualizar. Os dados na tela podem estar desatualizados.',
+  notRefreshed: 'Não foi possível atualizar. Os dados na tela podem ser antigos.',
   notStored: 'Não foi possível guardar a alteração neste aparelho. Libere espaço e tente de novo.',
   dependedOnRefused: 'Dependia de uma alteração anterior que não foi aplicada.',
   banner: {
