@@ -1,12 +1,14 @@
-import { and, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { charges, clients, isUnpaid } from '@/drizzle/schema';
 import { FILTER_STATUSES, STATUS_RANKS } from '@shared/domain/charge-list';
 import { fold } from '@shared/domain/text';
 import type { monthList } from '@shared/schemas/charges';
 import type { Owner } from '../accounts/ownership';
-import { pager } from '../db/paging';
+import { builtOnce } from '../db/built-once';
+import { pager, type Pager, type SortKey } from '../db/paging';
 import { only } from '../db/rows';
+import type { Database } from '../db/store';
 import { chargeView, isLive, selectCharges } from './charge-view';
 import { balanceCents, billedCents, countOf, isOwed, isPaid, isUnderReview, totalsColumns } from './totals';
 
@@ -16,33 +18,38 @@ const rank: SQL = sql`(case ${charges.status} ${sql.raw(
     .join(' '),
 )} end)`;
 
-/** One page of a month's live charges. The totals and counts cover the whole month, whatever the filter. */
-export async function listMonth({ db, business }: Owner, input: z.output<typeof monthList>) {
-  const own = eq(charges.businessId, business.id);
-  const inMonth = and(own, eq(charges.month, input.month), isLive);
-  const name = fold(input.search ?? '');
-  const paging = pager(input, [
-    [rank, 'bigint'],
-    [clients.foldedName, 'text'],
-    [charges.id, 'uuid'],
-  ]);
+const [businessId, month] = [sql.placeholder('businessId'), sql.placeholder('month')];
+const own = eq(charges.businessId, businessId);
+const inMonth = and(own, eq(charges.month, month), isLive);
 
-  const rows = await selectCharges(db)
+const SORT_KEYS: SortKey[] = [
+  [rank, 'bigint'],
+  [clients.foldedName, 'text'],
+  [charges.id, 'uuid'],
+];
+
+function pageQuery(db: Database, { after, orderBy }: Pager) {
+  return selectCharges(db)
     .where(
       and(
         inMonth,
-        inArray(charges.status, [...FILTER_STATUSES[input.filter ?? 'all']]),
-        name ? sql`strpos(${clients.foldedName}, ${name}) > 0` : undefined,
-        paging.after,
+        sql`${charges.status} = any(${sql.placeholder('statuses')}::text[])`,
+        sql`strpos(${clients.foldedName}, ${sql.placeholder('name')}) > 0`,
+        after,
       ),
     )
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+    .orderBy(...orderBy)
+    .limit(sql.placeholder('limit'));
+}
+
+const firstPageQuery = builtOnce((db) => pageQuery(db, pager({}, SORT_KEYS)));
+
+const summaryQuery = builtOnce((db) => {
   const arrears = db
     .select({ cents: balanceCents })
     .from(charges)
-    .where(and(own, lt(charges.month, input.month), isUnpaid(charges)));
-  const summary = await db
+    .where(and(own, lt(charges.month, month), isUnpaid(charges)));
+  return db
     .select({
       totals: totalsColumns,
       billedCents,
@@ -56,6 +63,20 @@ export async function listMonth({ db, business }: Owner, input: z.output<typeof 
     })
     .from(charges)
     .where(inMonth);
+});
+
+/** One page of a month's live charges. The totals and counts cover the whole month, whatever the filter. */
+export async function listMonth({ db, business }: Owner, input: z.output<typeof monthList>) {
+  const paging = pager(input, SORT_KEYS);
+  const values = {
+    businessId: business.id,
+    month: input.month,
+    statuses: FILTER_STATUSES[input.filter ?? 'all'],
+    name: fold(input.search ?? ''),
+    limit: paging.limit,
+  };
+  const rows = await (paging.after ? pageQuery(db, paging) : firstPageQuery(db)).execute(values);
+  const summary = await summaryQuery(db).execute(values);
 
   const { items, nextCursor } = paging.page(rows, (row) => [
     STATUS_RANKS[row.status],

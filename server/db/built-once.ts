@@ -1,7 +1,7 @@
 import type { Database } from './store';
 
 /**
- * For a query that most requests make: Drizzle takes about as long to build one as the database to run it.
+ * For the most frequent queries, which Drizzle would otherwise build again for every request.
  * The statement has no name, so the database still plans it for each call's values.
  */
 export function builtOnce<Prepared>(

@@ -27,7 +27,7 @@ export interface Pager {
   page<Row>(rows: Row[], keyOf: (row: Row) => (string | number | Date)[]): Page<Row>;
 }
 
-type SortKey = [expression: SQLWrapper, type: keyof typeof KEY_TYPES];
+export type SortKey = [expression: SQLWrapper, type: keyof typeof KEY_TYPES];
 
 function readCursor(cursor: string, keys: SortKey[]): SQL[] {
   try {
