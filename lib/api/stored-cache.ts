@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, hydrate, type Query } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 import { CACHE_ROW_BYTES } from '@/constants/network';
 import { serializeWithin, type StoredRow } from './cache-size';
 import { procedureOf, queryClient, refreshAll } from './query-client';
@@ -55,6 +56,7 @@ function keepRowSaved(row: Row, buster: string, closed: AbortSignal): void {
   let notBefore = 0;
 
   function save(): void {
+    clearTimeout(timer);
     timer = undefined;
     notBefore = performance.now() + intervalMs;
     // On a full device the earlier copy stays, and the next change tries again.
@@ -66,8 +68,14 @@ function keepRowSaved(row: Row, buster: string, closed: AbortSignal): void {
     if (changed && rowOf(event.query) === row)
       timer ??= setTimeout(save, Math.max(0, notBefore - performance.now()));
   });
+  // An app that leaves the screen may be closed before its timer runs.
+  const leaving = AppState.addEventListener(
+    'change',
+    (state) => state !== 'active' && timer !== undefined && save(),
+  );
   closed.addEventListener('abort', () => {
     clearTimeout(timer);
+    leaving.remove();
     unsubscribe();
   });
 }

@@ -11,7 +11,7 @@ const TOUR = process.env.TOUR;
 const TOUR_STATES = process.env.TOUR_STATES;
 const TOUR_ROUTES = process.env.TOUR_ROUTES;
 
-const SAMPLE = '^(pro-(billing|charge|client-form-id)|client-owed)$';
+const SAMPLE = '^(pro-(billing|charge|debtors|client-form-id)|client-owed)$';
 const QUICK = {
   filled: { looks: '390x844', routes: '' },
   extremes: { looks: '320x640-dark', routes: '' },

@@ -3,6 +3,9 @@ import { untilReadyForOffline } from './browser';
 
 const SERVER = /\/(trpc|health|live|receipts)\b/;
 
+/** Screens that open offline even if they were never opened before. */
+const ALWAYS_SAVED = /-(pro|client)-(today|billing|debtors|review|owed|sessions|charge)$/;
+
 const retry = (page) => page.getByRole('button', { name: 'Tentar de novo' });
 
 /** Fails the test without ending the tour. */
@@ -76,7 +79,8 @@ export const STATES = {
       await untilReadyForOffline(page);
       await page.route(SERVER, (route) => route.abort());
     },
-    check: (page, { name }) => isShown(page.getByText(/Sem conexão/), name),
+    check: (page, { name }) =>
+      isShown(page.getByText(ALWAYS_SAVED.test(name) ? 'Mostrando dados salvos' : 'Sem conexão'), name),
   },
   unsaved: {
     cast: 'demo',

@@ -47,7 +47,7 @@ function MonthPreview({ month }: { month: Month }): ReactElement {
     <StackScreen
       title={t('billing.preview.title', { month: formatMonthNear(month, today) })}
       backTo={`/billing?month=${month}`}
-      scroll={false}
+      scroll={!preview}
       footer={
         hasDrafts && (
           <IssueBar
