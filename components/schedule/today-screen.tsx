@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TabScreen } from '@/components/shell/tab-screen';
@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
-import { useAgenda } from '@/hooks/use-agenda';
+import { useAgenda, type AgendaItem } from '@/hooks/use-agenda';
 import { useAttention } from '@/hooks/use-attention';
 import { useMonthAhead } from '@/hooks/use-month-charges';
 import { useBusiness } from '@/hooks/use-session';
@@ -19,10 +19,23 @@ import { horizonFrom } from '@shared/domain/occurrences';
 import { SessionCard } from './session-card';
 import { WeekStrip } from './week-strip';
 
+/** Memoised, since every refresh draws the screen twice, mostly with the same rows. */
+const AgendaRow = memo(function AgendaRow({ item }: { item: AgendaItem }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SessionCard
+      session={item}
+      timeZone={useBusiness().timeZone}
+      title={item.clientName || t('common.removedClient')}
+      detail={item.serviceName}
+      onPress={() => router.push(`/appointment/${item.id}`)}
+    />
+  );
+});
+
 /** Without a day in the address, the screen follows today past midnight. */
 export function TodayScreen({ day: asked = '' }: { day?: string }): ReactElement {
   const { t } = useTranslation();
-  const { timeZone } = useBusiness();
   const today = useToday();
   const day = parseDay(asked).value ?? today;
   const agenda = useAgenda(day);
@@ -56,15 +69,7 @@ export function TodayScreen({ day: asked = '' }: { day?: string }): ReactElement
         query={agenda}
         items={agenda.data ?? []}
         keyOf={({ id }) => id}
-        renderItem={(item) => (
-          <SessionCard
-            session={item}
-            timeZone={timeZone}
-            title={item.clientName || t('common.removedClient')}
-            detail={item.serviceName}
-            onPress={() => router.push(`/appointment/${item.id}`)}
-          />
-        )}
+        renderItem={(item) => <AgendaRow item={item} />}
         header={
           <>
             <View>
