@@ -16,7 +16,10 @@ export interface BusinessHoldings {
 }
 
 /** What deleting the account would take with it. Null without a business. */
-export async function businessHoldings({ db, ownBusiness: business }: Caller): Promise<BusinessHoldings | null> {
+export async function businessHoldings({
+  db,
+  ownBusiness: business,
+}: Caller): Promise<BusinessHoldings | null> {
   if (!business) return null;
   const unpaid = await db
     .select({ balanceCents })

@@ -207,6 +207,8 @@ describe.each(['UTC', 'Pacific/Kiritimati'])('with the server in %s', (serverZon
     });
     expect(await monthOf('2027-01')).toMatchObject({ arrearsCents: 55_000, billedCents: 0 });
     const { id } = await issueCharge(pro);
-    expect((await pro.api.charges.get.query({ id })).lines).toMatchObject([{ description: 'Cobrança avulsa' }]);
+    expect((await pro.api.charges.get.query({ id })).lines).toMatchObject([
+      { description: 'Cobrança avulsa' },
+    ]);
   });
 });
