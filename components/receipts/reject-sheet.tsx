@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { cx } from '@/components/ui/cx';
 import { Input } from '@/components/ui/input';
+import { RadioGroup } from '@/components/ui/radio-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { LIMITS } from '@shared/domain/limits';
 import { parseLine } from '@shared/domain/text';
 
@@ -25,6 +25,7 @@ export function RejectSheet({ visible, onClose, onReject }: RejectSheetProps): R
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const [busy, setBusy] = useState(false);
+  const reasons: string[] = COMMON_REASONS.map((key) => t(`receipts.reject.reasons.${key}`));
 
   function type(text: string): void {
     setTyped(text);
@@ -54,32 +55,30 @@ export function RejectSheet({ visible, onClose, onReject }: RejectSheetProps): R
       footer={<Button variant="danger" label={t('receipts.reject.title')} loading={busy} onPress={submit} />}
     >
       <Text tone="muted">{t('receipts.reject.hint')}</Text>
-      <View role="radiogroup" aria-label={t('receipts.reject.common')} className="gap-2">
-        {COMMON_REASONS.map((key) => {
-          const reason = t(`receipts.reject.reasons.${key}`);
-          const chosen = typed.startsWith(reason);
-          return (
-            <Touchable
-              key={key}
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => type(reason)}
+      <RadioGroup
+        label={t('receipts.reject.common')}
+        options={reasons.map((reason) => ({ value: reason, label: reason }))}
+        value={reasons.find((reason) => typed.startsWith(reason)) ?? ''}
+        onChange={type}
+        className="gap-2"
+      >
+        {({ label }, chosen) => (
+          <View
+            className={cx(
+              'min-h-11 flex-row items-center gap-2.5 rounded-control border px-3 py-2',
+              chosen ? 'border-primary bg-primary-tint' : 'border-border',
+            )}
+          >
+            <View
               className={cx(
-                'min-h-11 flex-row items-center gap-2.5 rounded-control border px-3 py-2',
-                chosen ? 'border-primary bg-primary-tint' : 'border-border',
+                'h-5 w-5 rounded-full',
+                chosen ? 'border-[6px] border-primary' : 'border-2 border-field',
               )}
-            >
-              <View
-                className={cx(
-                  'h-5 w-5 rounded-full',
-                  chosen ? 'border-[6px] border-primary' : 'border-2 border-field',
-                )}
-              />
-              <Text className="flex-1">{reason}</Text>
-            </Touchable>
-          );
-        })}
-      </View>
+            />
+            <Text className="flex-1">{label}</Text>
+          </View>
+        )}
+      </RadioGroup>
       <Input
         label={t('receipts.reject.reason')}
         placeholder={t('receipts.reject.placeholder')}

@@ -5,7 +5,7 @@ import { Touchable } from './touchable';
 
 interface RadioGroupProps<Value> extends ChoiceProps<Value> {
   className: string;
-  optionClassName: string;
+  optionClassName?: string;
   /** An option's name for screen readers, when its text does not say it all. */
   nameOf?: (option: Option<Value>) => string | undefined;
   children: (option: Option<Value>, chosen: boolean) => ReactElement;
