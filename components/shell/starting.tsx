@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FailedState } from '@/components/ui/failed-state';
 import { Spinner } from '@/components/ui/spinner';
 import { useOnline } from '@/hooks/use-online';
 import { useStartRetry } from '@/hooks/use-session';
@@ -16,12 +17,7 @@ export function Starting(): ReactElement {
       {!online ? (
         <EmptyState icon="cloud-offline-outline" title={t('common.offline')} detail={t('auth.starting')} />
       ) : retry ? (
-        <EmptyState
-          icon="alert-circle-outline"
-          title={t('common.loadFailed')}
-          detail={t('offline.unexpected')}
-          action={{ label: t('common.retry'), variant: 'secondary', onPress: retry }}
-        />
+        <FailedState reason={t('offline.unexpected')} onRetry={retry} />
       ) : (
         <Spinner />
       )}

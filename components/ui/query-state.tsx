@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { asApiError } from '@/lib/api';
 import { router } from '@/lib/navigation';
-import { Button } from './button';
 import { EmptyState } from './empty-state';
+import { FailedState } from './failed-state';
 import { OfflineState } from './offline-state';
 import { Spinner } from './spinner';
 import { Text } from './text';
@@ -42,19 +42,5 @@ export function QueryState<Data>({ query, inline, children }: QueryStateProps<Da
   if (error?.offline)
     return inline ? <Text tone="muted">{t('common.loadsWhenOnline')}</Text> : <OfflineState />;
   if (!query.error || query.fetchStatus === 'fetching') return <Spinner />;
-
-  const retry = { label: t('common.retry'), variant: 'secondary', onPress: query.refetch } as const;
-  return inline ? (
-    <>
-      <Text tone="muted">{t('common.loadFailed')}</Text>
-      <Button small className="self-start" {...retry} />
-    </>
-  ) : (
-    <EmptyState
-      icon="alert-circle-outline"
-      title={t('common.loadFailed')}
-      detail={query.error.message}
-      action={retry}
-    />
-  );
+  return <FailedState inline={inline} reason={query.error.message} onRetry={query.refetch} />;
 }
