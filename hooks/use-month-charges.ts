@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { queryClient } from '@/lib/api';
+import { itemsOf } from '@/lib/api/paging';
 import { monthCharges } from '@/lib/main-lists';
 import { applyToMonth, type ListedCharge, type MonthSummary } from '@/lib/outbox/month-overlay';
 import { holdsWholeMonth, matches, monthFromCopy, type MonthQuery } from '@/lib/outbox/month-view';
@@ -36,7 +37,7 @@ export function useMonthCharges({ month, filter = 'all', search = '' }: MonthQue
     const fromCopy = copy && monthFromCopy(copy, query, overlay.effects);
     const pages = fromCopy ? [fromCopy] : own.data && applyToMonth(own.data.pages, month, overlay.effects);
     if (!pages?.[0]) return undefined;
-    const rows = new Map(pages.flatMap(({ items }) => items).map((charge) => [charge.id, charge]));
+    const rows = new Map(itemsOf({ pages }).map((charge) => [charge.id, charge]));
     const rest = needsRest && saved.data ? monthFromCopy(saved.data, query, overlay.effects) : undefined;
     for (const charge of rest?.items ?? []) if (!rows.has(charge.id)) rows.set(charge.id, charge);
     // An unsent decision may have moved a charge into this filter.

@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from '@/lib/api';
+import { BY_OWN_CURSOR } from '@/lib/api/paging';
 import { applyToStatement, type StatementPage } from '@/lib/outbox/debt-overlay';
 import { flushChargeDecisions } from '@/lib/outbox/flush';
 import { usePaged, type Paged } from './use-loaded';
@@ -17,8 +18,7 @@ export function useStatement(clientId: string, limit?: number): Paged<{ pages: S
       await flushChargeDecisions();
       return api.trpc.charges.statement.query({ clientId, limit, cursor: pageParam });
     },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...BY_OWN_CURSOR,
   });
   const data = useMemo(
     () =>

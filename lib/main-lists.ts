@@ -2,6 +2,7 @@ import { infiniteQueryOptions } from '@tanstack/react-query';
 import { MAIN_LIST_PAGE as limit } from '@/constants/network';
 import type { Day } from '@shared/domain/calendar';
 import { api } from './api';
+import { BY_OWN_CURSOR } from './api/paging';
 import { flushChargeDecisions } from './outbox/flush';
 import type { MonthQuery } from './outbox/month-view';
 
@@ -12,8 +13,7 @@ export const dayAgenda = (day: Day) =>
     queryKey: [AGENDA_KEY, { day, limit }],
     queryFn: ({ pageParam }) =>
       api.trpc.appointments.list.query({ from: day, to: day, limit, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...BY_OWN_CURSOR,
   });
 
 export const monthCharges = ({ month, filter = 'all', search = '' }: MonthQuery) =>
@@ -23,6 +23,5 @@ export const monthCharges = ({ month, filter = 'all', search = '' }: MonthQuery)
       await flushChargeDecisions();
       return api.trpc.charges.month.query({ month, filter, search, limit, cursor: pageParam });
     },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...BY_OWN_CURSOR,
   });

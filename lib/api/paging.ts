@@ -8,6 +8,9 @@ export interface Page<Item> {
 /** The option that every paged query takes. */
 export const BY_CURSOR = { getNextPageParam: (page: Page<unknown>): string | null => page.nextCursor };
 
+/** The same for a query with its own `queryFn`, where tRPC does not supply the first cursor. */
+export const BY_OWN_CURSOR = { ...BY_CURSOR, initialPageParam: undefined as string | undefined };
+
 export function itemsOf<Item>(data: { pages: Page<Item>[] } | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }

@@ -4,7 +4,7 @@ import { CACHE_ROW_BYTES } from '@/constants/network';
 import { addDays, monthOf, type Day, type Month } from '@shared/domain/calendar';
 import { LIMITS } from '@shared/domain/limits';
 import { firstThatFit } from './cache-size';
-import { BY_CURSOR, type Page } from './paging';
+import { BY_CURSOR, BY_OWN_CURSOR, type Page } from './paging';
 import { queryClient } from './query-client';
 import { api } from '.';
 import type { RouterOutputs } from './types';
@@ -85,6 +85,5 @@ export const reviewQueue = (chargeId?: string) =>
   infiniteQueryOptions({
     queryKey: [['receipts', 'queue'], { chargeId }],
     queryFn: ({ pageParam }) => api.trpc.receipts.queue.query({ chargeId, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...BY_OWN_CURSOR,
   });
