@@ -14,8 +14,14 @@ export function KeyboardScroll({
 }): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const offset = useRef(0);
-  const [height, setHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
+  const heights = useRef({ shown: Infinity, content: 0 });
+  const [takesFocus, setTakesFocus] = useState(false);
+
+  /** In a browser, a page of text alone scrolls from the keyboard only if it can take the focus. */
+  function noteHeight(part: 'shown' | 'content', height: number): void {
+    heights.current[part] = height;
+    setTakesFocus(Platform.OS === 'web' && heights.current.content > heights.current.shown);
+  }
 
   function revealFocusedField(): void {
     if (!Keyboard.isVisible()) return;
@@ -32,14 +38,13 @@ export function KeyboardScroll({
   return (
     <ScrollView
       ref={scroll}
-      // Or a page of text alone could not be scrolled from a browser's keyboard.
-      tabIndex={Platform.OS === 'web' && contentHeight > height ? 0 : undefined}
+      tabIndex={takesFocus ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
-      onContentSizeChange={(_width, measured) => setContentHeight(measured)}
+      onContentSizeChange={(_width, height) => noteHeight('content', height)}
       onLayout={({ nativeEvent }) => {
-        setHeight(nativeEvent.layout.height);
+        noteHeight('shown', nativeEvent.layout.height);
         revealFocusedField();
       }}
       contentContainerClassName={className}
